@@ -1,0 +1,28 @@
+export const STANDARD_GRAVITY_MPS2 = 9.80665;
+
+export function toRadians(angleDeg: number): number {
+  return (angleDeg * Math.PI) / 180;
+}
+
+export function toDegrees(angleRad: number): number {
+  return (angleRad * 180) / Math.PI;
+}
+
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+export function roundToDecimals(value: number, decimalCount: number): number {
+  // Adding 0 turns -0 into 0.
+  return Number(value.toFixed(decimalCount)) + 0;
+}
+
+/** Returns the equivalent angle in [0, 360). */
+export function wrapHeadingDeg(angleDeg: number): number {
+  return ((angleDeg % 360) + 360) % 360;
+}
+
+/** Returns the equivalent angle in [-180, 180). */
+export function wrapSignedDeg(angleDeg: number): number {
+  return wrapHeadingDeg(angleDeg + 180) - 180;
+}
