@@ -1,0 +1,12 @@
+/** One-call operating system features that need no service of their own. */
+export interface SystemBridge {
+  appVersion: string;
+  createUuid: () => string;
+  /** Opens the app's page in the system settings. */
+  openAppSettings: () => void;
+  /** Speaks `message` if a screen reader is running. */
+  announceMessage: (message: string) => void;
+  hideSplashScreen: () => void;
+  /** Resolves after pending sensor events and timers have run. Long jobs await it between chunks. */
+  yieldToEventLoop: () => Promise<void>;
+}

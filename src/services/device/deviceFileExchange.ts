@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { DocumentKind, FileExchange } from '../FileExchange';
+
+/** Android providers often mislabel JSON, so a backup can be any file and is validated later. */
+const MIME_TYPES: Record<DocumentKind, string> = { audio: 'audio/*', backup: '*/*' };
+
+export function createDeviceFileExchange(): FileExchange {
+  return {
+    async pickDocument(kind) {
+      const result = await getDocumentAsync({ type: MIME_TYPES[kind], copyToCacheDirectory: true });
+      const asset = result.assets?.[0];
+      if (!asset) return null;
+      // Some Android providers report no size.
+      return {
+        uri: asset.uri,
+        name: asset.name,
+        sizeBytes: asset.size ?? new File(asset.uri).size,
+      };
+    },
+    shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  };
+}

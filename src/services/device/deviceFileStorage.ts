@@ -1,0 +1,49 @@
+import { File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStorage } from '../FileStorage';
+
+function getStoredFile(fileName: string): File {
+  return new File(Paths.document, fileName);
+}
+
+function deleteFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
+export function createDeviceFileStorage(): FileStorage {
+  return {
+    async storeFile(sourceUri, fileName) {
+      const storedFile = getStoredFile(fileName);
+      try {
+        await new File(sourceUri).copy(storedFile, { overwrite: true });
+      } catch (error) {
+        // A copy that runs out of space leaves a partial file.
+        deleteFile(storedFile);
+        throw error;
+      }
+    },
+    getStoredFileUri(fileName) {
+      const file = getStoredFile(fileName);
+      return file.exists ? file.uri : null;
+    },
+    deleteStoredFile: (fileName) => deleteFile(getStoredFile(fileName)),
+    createTemporaryFile(fileName) {
+      const file = new File(Paths.cache, fileName);
+      // iOS opens only a file that exists.
+      file.create({ overwrite: true });
+      const handle = file.open(FileMode.WriteOnly);
+      const encoder = new TextEncoder();
+      return {
+        uri: file.uri,
+        // On a full disk, File.write with `append` raises an Objective-C exception; this throws.
+        writeText: (text) => handle.writeBytes(encoder.encode(text)),
+        close: () => handle.close(),
+      };
+    },
+    openTemporaryFile(uri) {
+      const handle = new File(uri).open(FileMode.ReadOnly);
+      return { readBytes: (byteCount) => handle.readBytes(byteCount), close: () => handle.close() };
+    },
+    deleteTemporaryFile: (uri) => deleteFile(new File(uri)),
+  };
+}

@@ -1,0 +1,4 @@
+/** Ends a subscription or cancels a timer. Calling it again has no effect. */
+export type Unsubscribe = () => void;
+
+export type Vector3 = readonly [x: number, y: number, z: number];
