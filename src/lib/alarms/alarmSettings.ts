@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { createLenientObjectSchema } from '../storage/createLenientObjectSchema';
+import type { TiltAxis } from '../tilt/tiltState';
+
+export const ALARM_AXES = ['rollDriver', 'rollPassenger', 'pitchMax', 'pitchMin'] as const;
+export type AlarmAxis = (typeof ALARM_AXES)[number];
+
+/** The alarm axis that guards each direction of roll and pitch, and their master toggle. */
+export const ALARM_GROUPS = {
+  roll: { positive: 'rollDriver', negative: 'rollPassenger', masterToggle: 'rollEnabled' },
+  pitch: { positive: 'pitchMax', negative: 'pitchMin', masterToggle: 'pitchEnabled' },
+} as const satisfies Record<TiltAxis, unknown>;
+
+export const MIN_LIMIT_DEG = 1;
+export const MAX_LIMIT_DEG = 60;
+
+const limitDegSchema = z.number().min(MIN_LIMIT_DEG).max(MAX_LIMIT_DEG);
+
+/** Both limits are magnitudes. */
+const alarmConfigSchema = z
+  .object({
+    warningDeg: limitDegSchema,
+    dangerDeg: limitDegSchema,
+    enabled: z.boolean().catch(true),
+  })
+  .refine(({ warningDeg, dangerDeg }) => dangerDeg > warningDeg);
+
+export type AlarmConfig = z.infer<typeof alarmConfigSchema>;
+
+const rollConfigSchema = alarmConfigSchema.catch({ warningDeg: 20, dangerDeg: 25, enabled: true });
+const pitchConfigSchema = alarmConfigSchema.catch({ warningDeg: 25, dangerDeg: 30, enabled: true });
+
+export const alarmSettingsSchema = createLenientObjectSchema({
+  pitchEnabled: z.boolean().catch(true),
+  rollEnabled: z.boolean().catch(true),
+  delaySec: z.number().min(0).max(5).catch(0.5),
+  soundId: z.string().catch('pulse'),
+  /** The name of a stored file; see FileStorage. */
+  customSoundUri: z.string().nullable().catch(null),
+  axes: createLenientObjectSchema({
+    rollDriver: rollConfigSchema,
+    rollPassenger: rollConfigSchema,
+    pitchMax: pitchConfigSchema,
+    pitchMin: pitchConfigSchema,
+  }),
+});
+
+export type AlarmSettings = z.infer<typeof alarmSettingsSchema>;
+
+/** Returns the limits for one direction of `axis`, or null if its switch or master toggle is off. */
+export function getEnabledAlarmConfig(
+  settings: AlarmSettings,
+  axis: TiltAxis,
+  direction: 'positive' | 'negative',
+): AlarmConfig | null {
+  const group = ALARM_GROUPS[axis];
+  const config = settings.axes[group[direction]];
+  return settings[group.masterToggle] && config.enabled ? config : null;
+}

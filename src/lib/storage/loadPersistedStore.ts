@@ -1,0 +1,65 @@
+import type { z } from 'zod';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '../../services/KeyValueStorage';
+import { dismissNotice, showNotice, type NoticeState } from '../notices/notices';
+
+const STORAGE_FORMAT_VERSION = 1;
+
+export interface PersistedStoreDefinition<State> {
+  storageKey: string;
+  /** Names the data in notices, such as "Settings". */
+  displayName: string;
+  /** Must accept any object, replacing each missing or invalid field with its default. */
+  schema: z.ZodType<State>;
+}
+
+/** Loads a store from `storage` and saves it on every change. Failures become notices. */
+export async function loadPersistedStore<State>(
+  { storageKey, displayName, schema }: PersistedStoreDefinition<State>,
+  storage: KeyValueStorage,
+  notices: StoreApi<NoticeState>,
+): Promise<StoreApi<State>> {
+  async function saveItem(key: string, value: string): Promise<void> {
+    const noticeId = `saveFailed:${storageKey}`;
+    try {
+      await storage.setItem(key, value);
+      dismissNotice(notices, noticeId);
+    } catch {
+      showNotice(notices, {
+        id: noticeId,
+        tone: 'error',
+        title: `${displayName} not saved`,
+        message:
+          'The change holds until you close Sidehill. Free some space on your phone, then try again.',
+      });
+    }
+  }
+
+  function reportLoadFailure(): void {
+    showNotice(notices, {
+      id: `loadFailed:${storageKey}`,
+      tone: 'error',
+      title: `${displayName} could not be read`,
+      message: 'Sidehill is using its starting values instead. Check them before you drive.',
+    });
+  }
+
+  const store = createStore<State>()(
+    persist<State, [], [], unknown>(() => schema.parse({}), {
+      name: storageKey,
+      version: STORAGE_FORMAT_VERSION,
+      storage: createJSONStorage(() => ({ ...storage, setItem: saveItem })),
+      skipHydration: true,
+      // Without `migrate`, zustand discards state of another version. `schema` keeps what is valid.
+      migrate: (storedState) => storedState,
+      merge: (storedState) => schema.parse(storedState ?? {}),
+      onRehydrateStorage: () => (_state, error) => {
+        if (error) reportLoadFailure();
+      },
+    }),
+  );
+  await store.persist.rehydrate();
+  return store;
+}

@@ -1,0 +1,44 @@
+import type { MotionAvailability } from '../../services/MotionSource';
+import type { ScreenOrientation } from '../../services/ScreenRotation';
+import type { Vector3 } from '../../services/types';
+
+export const TILT_MODES = ['accel', 'noGravity', 'fusion', 'flat'] as const;
+export type TiltMode = (typeof TILT_MODES)[number];
+
+export type TiltAxis = 'roll' | 'pitch';
+
+/** The period of displayed readings. Smoothing and spike reduction are defined per step. */
+export const TILT_STEP_MS = 50;
+
+export interface TiltAngles {
+  /** Positive is nose up. */
+  pitchDeg: number;
+  /** Positive is driver side down. */
+  rollDeg: number;
+}
+
+export interface TiltState {
+  status: 'starting' | 'live' | 'stalled' | 'unavailable';
+  /** Null unless `status` is `live`. A new object on every step. */
+  reading: TiltAngles | null;
+  /** Unit vectors in device axes, for the compass. Null unless `status` is `live`. */
+  deviceVectors: { up: Vector3; vehicleForward: Vector3 } | null;
+  /** Null until the phone has answered. */
+  availability: MotionAvailability | null;
+  /** The mode in use: the chosen one, or `accel` if its sensor is missing. */
+  activeMode: TiltMode;
+  screenOrientation: ScreenOrientation;
+}
+
+export const INITIAL_TILT_STATE: TiltState = {
+  status: 'starting',
+  reading: null,
+  deviceVectors: null,
+  availability: null,
+  activeMode: 'fusion',
+  screenOrientation: 'portrait',
+};
+
+export function getAxisAngleDeg(angles: TiltAngles, axis: TiltAxis): number {
+  return axis === 'roll' ? angles.rollDeg : angles.pitchDeg;
+}
