@@ -1,0 +1,71 @@
+import Slider from '@react-native-community/slider';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, opacities, sizes, spacing } from '../../constants/theme';
+import { roundToDecimals } from '../../utils/math';
+import { AppText } from './AppText';
+import { RowLabel } from './RowLabel';
+
+const THUMB_SIZE = 24;
+/** The native sliders report 32-bit floats, such as 0.30000001 for 0.3. */
+const VALUE_DECIMAL_COUNT = 4;
+
+interface SliderRowProps {
+  label: string;
+  hint?: string;
+  value: number;
+  valueText: string;
+  min: number;
+  max: number;
+  step: number;
+  onChange: (value: number) => void;
+  disabled?: boolean;
+}
+
+export function SliderRow({
+  label,
+  hint,
+  value,
+  valueText,
+  min,
+  max,
+  step,
+  onChange,
+  disabled = false,
+}: SliderRowProps): ReactElement {
+  // A new `value` prop during a drag would move the native thumb back to an earlier position.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+  return (
+    <View style={disabled && styles.disabled}>
+      <View style={styles.header}>
+        <RowLabel label={label} hint={hint} />
+        <AppText variant="numberSmall">{valueText}</AppText>
+      </View>
+      <Slider
+        accessibilityLabel={label}
+        aria-valuetext={valueText}
+        disabled={disabled}
+        value={dragStartValue ?? value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        onSlidingStart={() => setDragStartValue(value)}
+        onValueChange={(nextValue) => onChange(roundToDecimals(nextValue, VALUE_DECIMAL_COUNT))}
+        onSlidingComplete={() => setDragStartValue(null)}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.border}
+        thumbTintColor={colors.textMain}
+        thumbSize={THUMB_SIZE}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  slider: { height: sizes.touchTarget },
+  disabled: { opacity: opacities.disabled },
+});

@@ -1,0 +1,22 @@
+import { DarkTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { colors } from '../../constants/theme';
+import { useFocusedScreenTracking } from '../../hooks/useFocusedScreenTracking';
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.canvas, card: colors.canvas },
+};
+
+export function RootNavigator(): ReactElement {
+  useFocusedScreenTracking();
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={NAVIGATION_THEME}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
