@@ -1,0 +1,21 @@
+import type { Unsubscribe } from '../../src/services/types';
+
+export interface Emitter<Event> {
+  subscribe: (listener: (event: Event) => void) => Unsubscribe;
+  emit: (event: Event) => void;
+  getListenerCount: () => number;
+}
+
+export function createEmitter<Event>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit(event) {
+      for (const listener of [...listeners]) listener(event);
+    },
+    getListenerCount: () => listeners.size,
+  };
+}
