@@ -6,6 +6,8 @@ import type { TiltAxis } from '../tilt/tiltState';
 export const ALARM_AXES = ['rollDriver', 'rollPassenger', 'pitchMax', 'pitchMin'] as const;
 export type AlarmAxis = (typeof ALARM_AXES)[number];
 
+export type TiltDirection = 'positive' | 'negative';
+
 /** The alarm axis that guards each direction of roll and pitch, and their master toggle. */
 export const ALARM_GROUPS = {
   roll: { positive: 'rollDriver', negative: 'rollPassenger', masterToggle: 'rollEnabled' },
@@ -48,11 +50,15 @@ export const alarmSettingsSchema = createLenientObjectSchema({
 
 export type AlarmSettings = z.infer<typeof alarmSettingsSchema>;
 
+export function getTiltDirection(angleDeg: number): TiltDirection {
+  return angleDeg >= 0 ? 'positive' : 'negative';
+}
+
 /** Returns the limits for one direction of `axis`, or null if its switch or master toggle is off. */
 export function getEnabledAlarmConfig(
   settings: AlarmSettings,
   axis: TiltAxis,
-  direction: 'positive' | 'negative',
+  direction: TiltDirection,
 ): AlarmConfig | null {
   const group = ALARM_GROUPS[axis];
   const config = settings.axes[group[direction]];

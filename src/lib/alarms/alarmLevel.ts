@@ -1,0 +1,20 @@
+import { roundToDecimals } from '../../utils/math';
+import type { TiltAxis } from '../tilt/tiltState';
+import { getEnabledAlarmConfig, getTiltDirection, type AlarmSettings } from './alarmSettings';
+import type { AlarmLevel } from './alarmState';
+
+/** Angles are compared at the precision of the gauge, so "25.0°" has always reached a 25° limit. */
+export const LIMIT_DECIMAL_COUNT = 1;
+
+/** Returns the highest limit that `angleDeg` has reached. A disabled direction is always `ok`. */
+export function computeAlarmLevel(
+  settings: AlarmSettings,
+  axis: TiltAxis,
+  angleDeg: number,
+): AlarmLevel {
+  const config = getEnabledAlarmConfig(settings, axis, getTiltDirection(angleDeg));
+  if (config === null) return 'ok';
+  const magnitudeDeg = roundToDecimals(Math.abs(angleDeg), LIMIT_DECIMAL_COUNT);
+  if (magnitudeDeg >= config.dangerDeg) return 'danger';
+  return magnitudeDeg >= config.warningDeg ? 'warning' : 'ok';
+}
