@@ -9,6 +9,10 @@ export type TiltAxis = 'roll' | 'pitch';
 
 /** The period of displayed readings. Smoothing and spike reduction are defined per step. */
 export const TILT_STEP_MS = 50;
+/** Sensors are read faster than the display updates, so that vibration averages out. */
+export const SENSOR_INTERVAL_MS = 20;
+/** Without a sample for this long, there is no reading. */
+export const STALL_TIMEOUT_MS = 1000;
 
 export interface TiltAngles {
   /** Positive is nose up. */
@@ -18,6 +22,7 @@ export interface TiltAngles {
 }
 
 export interface TiltState {
+  /** `starting` also covers the time in the background, where the sensors are off. */
   status: 'starting' | 'live' | 'stalled' | 'unavailable';
   /** Null unless `status` is `live`. A new object on every step. */
   reading: TiltAngles | null;
@@ -28,6 +33,8 @@ export interface TiltState {
   /** The mode in use: the chosen one, or `accel` if its sensor is missing. */
   activeMode: TiltMode;
   screenOrientation: ScreenOrientation;
+  /** Defines zero without a calibration. It follows the screen only when the phone itself turned. */
+  uncalibratedOrientation: ScreenOrientation;
 }
 
 export const INITIAL_TILT_STATE: TiltState = {
@@ -37,6 +44,7 @@ export const INITIAL_TILT_STATE: TiltState = {
   availability: null,
   activeMode: 'fusion',
   screenOrientation: 'portrait',
+  uncalibratedOrientation: 'portrait',
 };
 
 export function getAxisAngleDeg(angles: TiltAngles, axis: TiltAxis): number {

@@ -1,0 +1,70 @@
+import { wrapSignedDeg } from '../../utils/math';
+import type { Settings } from '../settings/settingsSchema';
+import { TILT_STEP_MS } from './tiltState';
+
+/** This many spikes in a row are a real movement, and the last of them is accepted. */
+const SPIKE_COUNT_TO_ACCEPT = 3;
+
+type AngleFilterSettings = Pick<Settings, 'sensitivity' | 'spikeReduction' | 'spikeThresholdDeg'>;
+
+interface SpikeFilterState {
+  /** The newest angle that was not dropped as a spike. */
+  acceptedDeg: number;
+  consecutiveSpikeCount: number;
+}
+
+/** Spike reduction and smoothing for one axis. */
+export interface AngleFilterState extends SpikeFilterState {
+  smoothedDeg: number;
+}
+
+export function computeSmoothingFactor(sensitivity: number): number {
+  return 0.05 + 0.09 * (sensitivity - 1);
+}
+
+/** Returns how far the smoothed angle trails an angle that changes at a constant rate. */
+export function computeSmoothingLagSec(sensitivity: number): number {
+  const smoothingFactor = computeSmoothingFactor(sensitivity);
+  return ((TILT_STEP_MS / 1000) * (1 - smoothingFactor)) / smoothingFactor;
+}
+
+/**
+ * Advances the filter by `stepCount` steps of `TILT_STEP_MS`, each with `angleDeg` as its input.
+ * A `state` of null starts the filter at `angleDeg`.
+ */
+export function advanceAngleFilter(
+  state: AngleFilterState | null,
+  angleDeg: number,
+  stepCount: number,
+  settings: AngleFilterSettings,
+): AngleFilterState {
+  if (state === null) {
+    return { acceptedDeg: angleDeg, consecutiveSpikeCount: 0, smoothedDeg: angleDeg };
+  }
+  const thresholdDeg = settings.spikeReduction ? settings.spikeThresholdDeg : Infinity;
+  const smoothingFactor = computeSmoothingFactor(settings.sensitivity);
+  let nextState = state;
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+    const spikeState = filterSpike(nextState, angleDeg, thresholdDeg);
+    const smoothedDeg = smoothAngle(nextState.smoothedDeg, spikeState.acceptedDeg, smoothingFactor);
+    nextState = { ...spikeState, smoothedDeg };
+  }
+  return nextState;
+}
+
+function filterSpike(
+  state: SpikeFilterState,
+  angleDeg: number,
+  thresholdDeg: number,
+): SpikeFilterState {
+  const isSpike = Math.abs(wrapSignedDeg(angleDeg - state.acceptedDeg)) > thresholdDeg;
+  // Accepting a spike does not reset the count, so a fast rollover is delayed only once.
+  const consecutiveSpikeCount = isSpike ? state.consecutiveSpikeCount + 1 : 0;
+  const isDropped = isSpike && consecutiveSpikeCount < SPIKE_COUNT_TO_ACCEPT;
+  return { acceptedDeg: isDropped ? state.acceptedDeg : angleDeg, consecutiveSpikeCount };
+}
+
+/** Moves `smoothedDeg` toward `angleDeg` along the shorter arc, so 179° to −179° passes 180°. */
+function smoothAngle(smoothedDeg: number, angleDeg: number, smoothingFactor: number): number {
+  return wrapSignedDeg(smoothedDeg + smoothingFactor * wrapSignedDeg(angleDeg - smoothedDeg));
+}

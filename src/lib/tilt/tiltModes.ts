@@ -1,0 +1,33 @@
+import type { MotionAvailability } from '../../services/MotionSource';
+import type { Settings } from '../settings/settingsSchema';
+import type { TiltMode } from './tiltState';
+
+const SENSOR_BY_MODE: Record<TiltMode, keyof MotionAvailability> = {
+  accel: 'accelerometer',
+  flat: 'accelerometer',
+  noGravity: 'deviceMotion',
+  fusion: 'deviceMotion',
+};
+
+export function isModeAvailable(mode: TiltMode, availability: MotionAvailability): boolean {
+  return availability[SENSOR_BY_MODE[mode]];
+}
+
+export function isMotionCorrectionAvailable(availability: MotionAvailability): boolean {
+  return availability.accelerometer && availability.gyroscope && availability.deviceMotion;
+}
+
+/** Returns `chosenMode`, or `accel` if the phone lacks its sensor. */
+export function resolveActiveMode(
+  chosenMode: TiltMode,
+  availability: MotionAvailability,
+): TiltMode {
+  return isModeAvailable(chosenMode, availability) ? chosenMode : 'accel';
+}
+
+export function isMotionCorrectionActive(
+  { mode, motionCorrection }: Pick<Settings, 'mode' | 'motionCorrection'>,
+  availability: MotionAvailability,
+): boolean {
+  return mode === 'fusion' && motionCorrection && isMotionCorrectionAvailable(availability);
+}

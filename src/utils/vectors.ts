@@ -1,0 +1,54 @@
+import { quat, vec3 } from 'gl-matrix';
+
+import type { Vector3 } from '../services/types';
+import { toDegrees, toRadians } from './math';
+
+/** gl-matrix writes into an output argument. A plain array keeps the result in double precision. */
+function createVector(writeResult: (output: [...Vector3]) => void): Vector3 {
+  const output: [...Vector3] = [0, 0, 0];
+  writeResult(output);
+  return output;
+}
+
+export function addVectors(a: Vector3, b: Vector3): Vector3 {
+  return createVector((output) => vec3.add(output, a, b));
+}
+
+export function subtractVectors(a: Vector3, b: Vector3): Vector3 {
+  return createVector((output) => vec3.subtract(output, a, b));
+}
+
+export function scaleVector(vector: Vector3, factor: number): Vector3 {
+  return createVector((output) => vec3.scale(output, vector, factor));
+}
+
+/** Returns the unit vector along `vector`, or the zero vector if `vector` has no length. */
+export function normalizeVector(vector: Vector3): Vector3 {
+  return createVector((output) => vec3.normalize(output, vector));
+}
+
+export function computeDotProduct(a: Vector3, b: Vector3): number {
+  return vec3.dot(a, b);
+}
+
+export function computeCrossProduct(a: Vector3, b: Vector3): Vector3 {
+  return createVector((output) => vec3.cross(output, a, b));
+}
+
+export function computeMeanVector(vectors: readonly Vector3[]): Vector3 {
+  return scaleVector(vectors.reduce(addVectors, [0, 0, 0]), 1 / vectors.length);
+}
+
+export function computeAngleBetweenDeg(a: Vector3, b: Vector3): number {
+  return toDegrees(vec3.angle(a, b));
+}
+
+/** Rotates `vector` counter-clockwise, as seen from the tip of `unitAxis`. */
+export function rotateAboutAxis(vector: Vector3, unitAxis: Vector3, angleDeg: number): Vector3 {
+  const rotation = quat.setAxisAngle([0, 0, 0, 1], unitAxis, toRadians(angleDeg));
+  return createVector((output) => vec3.transformQuat(output, vector, rotation));
+}
+
+export function isFiniteVector(vector: Vector3): boolean {
+  return vector.every(Number.isFinite);
+}
