@@ -10,7 +10,9 @@ export interface FakeLocationSource extends LocationSource {
   /** What the user chooses in the permission dialog. */
   permissionAnswer: LocationPermission;
   areServicesEnabled: boolean;
+  servicesSettingsOpenCount: number;
   fixes: Emitter<LocationFix>;
+  errors: Emitter<undefined>;
 }
 
 export function createFakeLocationSource(): FakeLocationSource {
@@ -18,14 +20,26 @@ export function createFakeLocationSource(): FakeLocationSource {
     permission: 'precise',
     permissionAnswer: 'precise',
     areServicesEnabled: true,
+    servicesSettingsOpenCount: 0,
     fixes: createEmitter(),
+    errors: createEmitter(),
     getPermission: () => Promise.resolve(fake.permission),
     requestPermission() {
       if (fake.permission === 'notAsked') fake.permission = fake.permissionAnswer;
       return Promise.resolve(fake.permission);
     },
     checkServicesEnabled: () => Promise.resolve(fake.areServicesEnabled),
-    subscribe: (onFix) => fake.fixes.subscribe(onFix),
+    openServicesSettings() {
+      fake.servicesSettingsOpenCount += 1;
+    },
+    subscribe(onFix, onError) {
+      const unsubscribeFixes = fake.fixes.subscribe(onFix);
+      const unsubscribeErrors = fake.errors.subscribe(onError);
+      return () => {
+        unsubscribeFixes();
+        unsubscribeErrors();
+      };
+    },
   };
   return fake;
 }

@@ -6,8 +6,8 @@ export interface AmbientSensor<Sample> {
   subscribe: (listener: (sample: Sample) => void) => Unsubscribe;
 }
 
-/** Air pressure in hPa. */
+/** Air pressure in hPa, about once a second. */
 export type BarometerSource = AmbientSensor<number>;
 
-/** The magnetic field in µT, in device axes. */
+/** The magnetic field in µT, in device axes, ten times a second. */
 export type MagnetometerSource = AmbientSensor<Vector3>;

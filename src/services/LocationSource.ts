@@ -1,5 +1,8 @@
 import type { Unsubscribe } from './types';
 
+/** An older fix no longer says where the vehicle is. */
+export const MAX_FIX_AGE_MS = 5000;
+
 export type LocationPermission = 'notAsked' | 'denied' | 'approximate' | 'precise';
 
 /** A value that the receiver does not know is null, never 0. */
@@ -19,6 +22,8 @@ export interface LocationSource {
   getPermission: () => Promise<LocationPermission>;
   requestPermission: () => Promise<LocationPermission>;
   checkServicesEnabled: () => Promise<boolean>;
+  /** Opens the system settings as near to the switch for location services as the OS allows. */
+  openServicesSettings: () => void;
   /** After `onError` the stream has ended, and the caller subscribes again. */
   subscribe: (onFix: (fix: LocationFix) => void, onError: () => void) => Unsubscribe;
 }

@@ -1,12 +1,15 @@
 import type { AppServices } from '../../services/AppServices';
-import type { LocationFix, LocationSource } from '../../services/LocationSource';
+import {
+  MAX_FIX_AGE_MS,
+  type LocationFix,
+  type LocationSource,
+} from '../../services/LocationSource';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import { isUsableFix } from './fixAccuracy';
 import { computeLocationAccess, computeSignalStatus, type LocationAccess } from './positionStatus';
 import { startSampleWatcher, type SampleWatcher } from './sampleWatcher';
 
-const FIX_TIMEOUT_MS = 5000;
 /** Android sends no event when location is switched in the quick settings, so access is polled. */
 const ACCESS_POLL_INTERVAL_MS = 2000;
 
@@ -34,7 +37,7 @@ export function startLocationController(
         // The next poll subscribes again. An immediate retry could fail in a busy loop.
         () => fixWatcher.setEnabled(false),
       ),
-    timeoutMs: FIX_TIMEOUT_MS,
+    timeoutMs: MAX_FIX_AGE_MS,
     onChange: publishFix,
   });
 

@@ -1,7 +1,6 @@
-import { vec3 } from 'gl-matrix';
-
 import type { Vector3 } from '../../services/types';
 import { toDegrees, wrapHeadingDeg, wrapSignedDeg } from '../../utils/math';
+import { computeCrossProduct, computeDotProduct } from '../../utils/vectors';
 import type { TiltState } from '../tilt/tiltState';
 import { isFieldPlausible, type EarthField } from './earthField';
 
@@ -32,9 +31,12 @@ export function computeMagneticHeadingDeg(
   fieldUt: Vector3,
   { up, vehicleForward }: DeviceVectors,
 ): number {
-  const east = vec3.cross([0, 0, 0], fieldUt, up);
-  const north = vec3.cross([0, 0, 0], up, east);
-  const headingRad = Math.atan2(vec3.dot(vehicleForward, east), vec3.dot(vehicleForward, north));
+  const east = computeCrossProduct(fieldUt, up);
+  const north = computeCrossProduct(up, east);
+  const headingRad = Math.atan2(
+    computeDotProduct(vehicleForward, east),
+    computeDotProduct(vehicleForward, north),
+  );
   return wrapHeadingDeg(toDegrees(headingRad));
 }
 
