@@ -6,46 +6,45 @@ import type { Controller } from '../runtime/Controller';
 import { getRollSign } from '../tilt/tiltAngles';
 import type { TiltAngles } from '../tilt/tiltState';
 import { createEmptyExtremes, extendExtremes, negateRollExtremes } from './extremes';
+import { createRestDetector } from './restDetector';
 
 export interface ExtremesController extends Controller {
   resetExtremes: () => void;
-  /** Records the current extremes as the state that `restoreCheckpoint` returns to. */
-  saveCheckpoint: () => void;
-  restoreCheckpoint: () => void;
+  /** Restores the extremes from when the phone was last at rest, before a turn in its cradle. */
+  discardExtremesSinceRest: () => void;
 }
 
 export function startExtremesController(
   { clock }: Pick<AppServices, 'clock'>,
   stores: Pick<AppStores, 'extremes' | 'monitoring' | 'settings' | 'tilt'>,
 ): ExtremesController {
-  let checkpoint = stores.extremes.getState();
+  const detectRest = createRestDetector();
+  let extremesAtRest = stores.extremes.getState();
 
   function addReading(reading: TiltAngles): void {
     const extremes = stores.extremes.getState();
-    const nextExtremes = extendExtremes(extremes, reading);
+    const { isMonitoring } = stores.monitoring.getState();
+    const nextExtremes = isMonitoring ? extendExtremes(extremes, reading) : extremes;
     if (!shallow(extremes, nextExtremes)) stores.extremes.setState(nextExtremes);
+    if (detectRest(reading, clock.getMonotonicMs())) extremesAtRest = nextExtremes;
   }
 
   const subscriptions = [
     stores.tilt.subscribe(({ reading }, previous) => {
-      const isNewReading = reading !== null && reading !== previous.reading;
-      if (isNewReading && stores.monitoring.getState().isMonitoring) addReading(reading);
+      if (reading !== null && reading !== previous.reading) addReading(reading);
     }),
     stores.settings.subscribe((settings, previous) => {
       if (getRollSign(settings) === getRollSign(previous)) return;
-      checkpoint = negateRollExtremes(checkpoint);
+      extremesAtRest = negateRollExtremes(extremesAtRest);
       stores.extremes.setState(negateRollExtremes);
     }),
   ];
   return {
     resetExtremes() {
-      checkpoint = createEmptyExtremes(clock.getEpochMs());
-      stores.extremes.setState(checkpoint);
+      extremesAtRest = createEmptyExtremes(clock.getEpochMs());
+      stores.extremes.setState(extremesAtRest);
     },
-    saveCheckpoint() {
-      checkpoint = stores.extremes.getState();
-    },
-    restoreCheckpoint: () => stores.extremes.setState(checkpoint),
+    discardExtremesSinceRest: () => stores.extremes.setState(extremesAtRest),
     dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }

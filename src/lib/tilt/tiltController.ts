@@ -3,6 +3,7 @@ import {
   createCalibrationController,
   type CalibrationController,
 } from '../calibration/calibrationController';
+import { startCradleTurnController } from '../calibration/cradleTurnController';
 import { startExtremesController } from '../extremes/extremesController';
 import type { AppStores } from '../runtime/appStores';
 import { startDeviceStateController } from './deviceStateController';
@@ -21,6 +22,7 @@ export function startTiltController(
   const controllers = [
     extremes,
     calibration,
+    startCradleTurnController(services, stores, extremes),
     startPipelineController(services, stores),
     startDeviceStateController(services, stores),
   ];

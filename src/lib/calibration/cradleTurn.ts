@@ -1,0 +1,63 @@
+import type { ScreenOrientation } from '../../services/ScreenRotation';
+import type { Vector3 } from '../../services/types';
+import { computeAngleBetweenDeg, rotateAboutAxis } from '../../utils/vectors';
+import type { TiltMode } from '../tilt/tiltState';
+import type { Calibration } from './calibrationSchema';
+import { createDefaultCalibration, SCREEN_NORMAL } from './mountFrame';
+
+/** How far the phone is turned counter-clockwise from portrait, as the driver sees it. */
+const ORIENTATION_ANGLES_DEG: Record<ScreenOrientation, number> = {
+  portrait: 0,
+  landscape: 90,
+  reversePortrait: 180,
+  reverseLandscape: 270,
+};
+
+/** A turned phone rests within this angle of the exact quarter or half turn. */
+const TURN_TOLERANCE_DEG = 20;
+/** Just beyond 65°, the steepest lean that must never re-zero the gauge. */
+const MIN_UNAMBIGUOUS_TILT_DEG = 66;
+
+/**
+ * `ambiguous`: the phone rests where a turn would leave it, but so would a vehicle on its wheels.
+ * That is the case for every mount reclined by 40° or more.
+ */
+export type CradleTurn = 'none' | 'ambiguous' | 'turned';
+
+export function classifyCradleTurn(
+  calibration: Calibration,
+  up: Vector3,
+  screenOrientation: ScreenOrientation,
+): CradleTurn {
+  if (screenOrientation === calibration.screenOrientation) return 'none';
+  const turnedZero = turnCalibration(calibration, screenOrientation).refGravity;
+  if (computeAngleBetweenDeg(up, turnedZero) > TURN_TOLERANCE_DEG) return 'none';
+  const isBeyondAnyLean = [up, turnedZero].every(
+    (vector) => computeAngleBetweenDeg(vector, calibration.refGravity) >= MIN_UNAMBIGUOUS_TILT_DEG,
+  );
+  return isBeyondAnyLean ? 'turned' : 'ambiguous';
+}
+
+/** Returns the calibration of the same cradle with the phone turned to `screenOrientation`. */
+export function turnCalibration(
+  calibration: Calibration,
+  screenOrientation: ScreenOrientation,
+): Calibration {
+  const turnDeg =
+    ORIENTATION_ANGLES_DEG[screenOrientation] -
+    ORIENTATION_ANGLES_DEG[calibration.screenOrientation];
+  const refGravity = rotateAboutAxis(calibration.refGravity, SCREEN_NORMAL, -turnDeg);
+  return { ...calibration, screenOrientation, refGravity };
+}
+
+/** Returns whether an uncalibrated phone rests near the default zero of `screenOrientation`. */
+export function isNearDefaultZero(
+  up: Vector3,
+  screenOrientation: ScreenOrientation,
+  mode: TiltMode,
+): boolean {
+  // The recline of an upright mount is unknown, so only the plane of the screen is compared.
+  const comparedUp: Vector3 = mode === 'flat' ? up : [up[0], up[1], 0];
+  const { refGravity } = createDefaultCalibration(screenOrientation, mode);
+  return computeAngleBetweenDeg(comparedUp, refGravity) <= TURN_TOLERANCE_DEG;
+}

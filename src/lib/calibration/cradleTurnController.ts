@@ -1,0 +1,94 @@
+import type { AppServices } from '../../services/AppServices';
+import type { Unsubscribe } from '../../services/types';
+import type { ExtremesController } from '../extremes/extremesController';
+import { dismissNotice, showNotice, type Notice } from '../notices/notices';
+import type { AppStores } from '../runtime/appStores';
+import type { Controller } from '../runtime/Controller';
+import type { TiltState } from '../tilt/tiltState';
+import {
+  classifyCradleTurn,
+  isNearDefaultZero,
+  turnCalibration,
+  type CradleTurn,
+} from './cradleTurn';
+
+/** The phone must stay in its turned position for this long. */
+const TURN_CONFIRMATION_MS = 1000;
+
+const PHONE_TURNED_NOTICE: Notice = {
+  id: 'phoneTurned',
+  tone: 'info',
+  title: 'Phone turned: set level',
+  message: 'The gauge has turned with your phone. Set level again for the most accurate reading.',
+};
+
+const SCREEN_TURNED_NOTICE: Notice = {
+  id: 'screenTurned',
+  tone: 'warning',
+  title: 'Phone turned? Set level',
+  message:
+    'The screen has rotated. If you turned the phone in its mount, pitch and roll are wrong until you set level again.',
+};
+
+/** Turns zero with a phone that was turned in its cradle, but never with a leaning vehicle. */
+export function startCradleTurnController(
+  { clock }: Pick<AppServices, 'clock'>,
+  stores: Pick<AppStores, 'notices' | 'settings' | 'tilt'>,
+  extremes: Pick<ExtremesController, 'discardExtremesSinceRest'>,
+): Controller {
+  let currentTurn: CradleTurn = 'none';
+  let cancelConfirmation: Unsubscribe | null = null;
+
+  function detectTurn({ deviceVectors, screenOrientation, ...tilt }: TiltState): CradleTurn {
+    if (deviceVectors === null) return 'none';
+    const { calibration } = stores.settings.getState();
+    if (calibration) return classifyCradleTurn(calibration, deviceVectors.up, screenOrientation);
+    const isTurned =
+      screenOrientation !== tilt.uncalibratedOrientation &&
+      isNearDefaultZero(deviceVectors.up, screenOrientation, tilt.activeMode);
+    return isTurned ? 'turned' : 'none';
+  }
+
+  function confirmTurn(): void {
+    if (currentTurn === 'ambiguous') showNotice(stores.notices, SCREEN_TURNED_NOTICE);
+    else turnZero();
+  }
+
+  function turnZero(): void {
+    const { screenOrientation } = stores.tilt.getState();
+    const { calibration } = stores.settings.getState();
+    if (calibration) {
+      stores.settings.setState({ calibration: turnCalibration(calibration, screenOrientation) });
+      showNotice(stores.notices, PHONE_TURNED_NOTICE);
+    } else {
+      stores.tilt.setState({ uncalibratedOrientation: screenOrientation });
+    }
+    extremes.discardExtremesSinceRest();
+  }
+
+  function handleTiltChange(tilt: TiltState): void {
+    if (tilt.screenOrientation === stores.settings.getState().calibration?.screenOrientation) {
+      dismissNotice(stores.notices, SCREEN_TURNED_NOTICE.id);
+    }
+    const turn = detectTurn(tilt);
+    if (turn === currentTurn) return;
+    currentTurn = turn;
+    cancelConfirmation?.();
+    if (turn !== 'none') cancelConfirmation = clock.startTimeout(confirmTurn, TURN_CONFIRMATION_MS);
+  }
+
+  const subscriptions = [
+    stores.tilt.subscribe(handleTiltChange),
+    stores.settings.subscribe(({ calibration }, previous) => {
+      if (calibration?.refGravity === previous.calibration?.refGravity) return;
+      dismissNotice(stores.notices, PHONE_TURNED_NOTICE.id);
+      dismissNotice(stores.notices, SCREEN_TURNED_NOTICE.id);
+    }),
+  ];
+  return {
+    dispose() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      cancelConfirmation?.();
+    },
+  };
+}
