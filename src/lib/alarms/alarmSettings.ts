@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { BUILT_IN_SOUND_IDS } from '../../services/AlarmPlayer';
 import { createLenientObjectSchema } from '../storage/createLenientObjectSchema';
 import type { TiltAxis } from '../tilt/tiltState';
 
@@ -16,11 +17,13 @@ export const ALARM_GROUPS = {
 
 export const MIN_LIMIT_DEG = 1;
 export const MAX_LIMIT_DEG = 60;
+export const MAX_DELAY_SEC = 5;
+export const DEFAULT_SOUND_ID = BUILT_IN_SOUND_IDS[0];
 
 const limitDegSchema = z.number().min(MIN_LIMIT_DEG).max(MAX_LIMIT_DEG);
 
 /** Both limits are magnitudes. */
-const alarmConfigSchema = z
+export const alarmConfigSchema = z
   .object({
     warningDeg: limitDegSchema,
     dangerDeg: limitDegSchema,
@@ -29,17 +32,26 @@ const alarmConfigSchema = z
   .refine(({ warningDeg, dangerDeg }) => dangerDeg > warningDeg);
 
 export type AlarmConfig = z.infer<typeof alarmConfigSchema>;
+export type AlarmLimits = Omit<AlarmConfig, 'enabled'>;
 
-const rollConfigSchema = alarmConfigSchema.catch({ warningDeg: 20, dangerDeg: 25, enabled: true });
-const pitchConfigSchema = alarmConfigSchema.catch({ warningDeg: 25, dangerDeg: 30, enabled: true });
+export const DEFAULT_LIMITS: Record<TiltAxis, AlarmLimits> = {
+  roll: { warningDeg: 20, dangerDeg: 25 },
+  pitch: { warningDeg: 25, dangerDeg: 30 },
+};
+
+const rollConfigSchema = alarmConfigSchema.catch({ ...DEFAULT_LIMITS.roll, enabled: true });
+const pitchConfigSchema = alarmConfigSchema.catch({ ...DEFAULT_LIMITS.pitch, enabled: true });
 
 export const alarmSettingsSchema = createLenientObjectSchema({
   pitchEnabled: z.boolean().catch(true),
   rollEnabled: z.boolean().catch(true),
-  delaySec: z.number().min(0).max(5).catch(0.5),
-  soundId: z.string().catch('pulse'),
+  delaySec: z.number().min(0).max(MAX_DELAY_SEC).catch(0.5),
+  /** `custom` selects the file in `customSoundUri`, which is kept while a built-in is selected. */
+  soundId: z.enum([...BUILT_IN_SOUND_IDS, 'custom']).catch(DEFAULT_SOUND_ID),
   /** The name of a stored file; see FileStorage. */
   customSoundUri: z.string().nullable().catch(null),
+  /** The name that the file had when the user picked it. */
+  customSoundName: z.string().nullable().catch(null),
   axes: createLenientObjectSchema({
     rollDriver: rollConfigSchema,
     rollPassenger: rollConfigSchema,

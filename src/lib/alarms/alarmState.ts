@@ -7,9 +7,12 @@ export interface AlarmState {
   levels: Record<TiltAxis, AlarmLevel>;
   /** `muted`: the sound would be playing, but the user has silenced this episode. */
   sound: 'silent' | 'playing' | 'muted';
+  /** Whether the user is listening to the selected sound. Never true while `sound` is `playing`. */
+  isPreviewing: boolean;
 }
 
 export const INITIAL_ALARM_STATE: AlarmState = {
   levels: { roll: 'ok', pitch: 'ok' },
   sound: 'silent',
+  isPreviewing: false,
 };
