@@ -8,6 +8,7 @@ export const colors = {
 
   textMain: '#F6F4EE',
   textSecondary: '#A3ADAA',
+  textSecondaryOnImage: '#C3CAC7',
   textMuted: '#87918E',
   textError: '#FF8F86',
   /** Text and icons on an accent, warning or danger fill. */
@@ -22,6 +23,13 @@ export const colors = {
   warningSurface: '#302812',
   dangerSurface: '#3A1310',
 
+  /** The gauge's light form, used when the chosen text colour is dark. */
+  lightCard: '#FBFAF6',
+  lightWarningSurface: '#FFE9A6',
+  textSecondaryOnLight: '#454F4C',
+  accentOnLight: '#2C7355',
+  warningOnLight: '#D99100',
+
   rollSeries: '#8FC4AA',
   pitchSeries: '#8DB8F2',
   defaultVehicle: '#D9824A',
@@ -33,6 +41,7 @@ export const radii = { sm: 8, md: 12, lg: 16, sheet: 20, pill: 999 } as const;
 
 export const sizes = {
   touchTarget: 48,
+  gloveTarget: 58,
   iconSmall: 16,
   icon: 20,
   iconLarge: 24,
@@ -67,6 +76,8 @@ export const typography = {
   numberLarge: { ...numericFont, fontSize: 32 },
   number: { ...numericFont, fontSize: 22 },
   numberSmall: { ...numericFont, fontSize: 16 },
+  numberCell: { ...numericFont, fontSize: 14 },
+  numberCaption: { ...numericFont, fontSize: 12 },
 } as const;
 
 export type TypographyVariant = keyof typeof typography;

@@ -10,12 +10,15 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DarkTheme.colors, background: colors.canvas, card: colors.canvas },
 };
 
+/** From iOS 26 a swipe anywhere goes back, which would take drags from sliders and the graph. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   useFocusedScreenTracking();
   return (
     <GestureHandlerRootView>
       <ThemeProvider value={NAVIGATION_THEME}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={SCREEN_OPTIONS} />
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -1,0 +1,1 @@
+export { GaugeScreen as default } from '../../src/components/gauge/GaugeScreen';

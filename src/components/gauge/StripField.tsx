@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import type { StripLayout } from '../../lib/gauge/gaugeLayout';
+import type { CardPalette } from '../../lib/gauge/gaugePalette';
+import type { StoreStates } from '../../lib/runtime/appStores';
+import type { FormattedQuantity } from '../../utils/formatters';
+import { GaugeText } from './GaugeText';
+
+const UNIT_FONT_SCALE = 0.7;
+
+interface StripFieldProps<Name extends keyof StoreStates> {
+  label: string;
+  testID: string;
+  /** Room for the longest value, so that the fields stay put as their values change. */
+  widthEm: number;
+  storeName: Name;
+  formatState: (state: StoreStates[Name]) => FormattedQuantity;
+  layout: StripLayout;
+  palette: CardPalette;
+}
+
+/** One field of the position strip. It re-renders only when its own text changes. */
+export function StripField<Name extends keyof StoreStates>({
+  label,
+  testID,
+  widthEm,
+  storeName,
+  formatState,
+  layout,
+  palette,
+}: StripFieldProps<Name>): ReactElement {
+  const { value, unit } = useAppStore(storeName, formatState);
+  return (
+    <View accessible style={{ minWidth: widthEm * layout.valueFontSize }}>
+      <GaugeText variant="labelSmall" color={palette.secondaryText} fontSize={layout.labelFontSize}>
+        {label}
+      </GaugeText>
+      <GaugeText
+        testID={testID}
+        variant="number"
+        color={palette.text}
+        fontSize={layout.valueFontSize}
+      >
+        {value}
+        {unit !== undefined && (
+          <GaugeText
+            variant="number"
+            color={palette.secondaryText}
+            fontSize={UNIT_FONT_SCALE * layout.valueFontSize}
+          >{` ${unit}`}</GaugeText>
+        )}
+      </GaugeText>
+    </View>
+  );
+}

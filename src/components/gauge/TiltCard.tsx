@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sizes } from '../../constants/theme';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useTiltAngleValue } from '../../hooks/useTiltAngleValue';
+import type { GaugePalette } from '../../lib/gauge/gaugePalette';
+import {
+  CARD_BORDER_WIDTH,
+  CARD_METRICS,
+  NUMBER_HEIGHT_EM,
+  NUMBER_WIDTH_EM,
+  type TiltCardLayout,
+} from '../../lib/gauge/tiltCardLayout';
+import type { TiltAxis } from '../../lib/tilt/tiltState';
+import { PressableArea } from '../common/PressableArea';
+import { AngleNumber } from './AngleNumber';
+import { AxisLabel } from './AxisLabel';
+import { DirectionText } from './DirectionText';
+import { ExtremeBadges } from './ExtremeBadges';
+import { ExtremeDots } from './ExtremeDots';
+import { GaugeCard } from './GaugeCard';
+import { GradeText } from './GradeText';
+import { IndicatorBar } from './IndicatorBar';
+import { TiltCardContent } from './TiltCardContent';
+import { TiltDial } from './TiltDial';
+
+interface TiltCardProps {
+  axis: TiltAxis;
+  layout: TiltCardLayout;
+  gaugePalette: GaugePalette;
+  onPressNumber: () => void;
+}
+
+/** Re-renders only when the alarm level changes. Each readout subscribes to its own text. */
+export function TiltCard({
+  axis,
+  layout,
+  gaugePalette,
+  onPressNumber,
+}: TiltCardProps): ReactElement {
+  const level = useAppStore('alarms', ({ levels }) => levels[axis]);
+  const angleDeg = useTiltAngleValue(axis);
+
+  const { scale, dialSize, numberFontSize } = layout;
+  const palette = gaugePalette[level];
+  const partProps = { axis, palette, scale };
+  // The padding makes up for the thinner border, so that nothing moves when the level changes.
+  const borderWidth = level === 'ok' ? 1 : CARD_BORDER_WIDTH;
+  const padding = CARD_METRICS.padding * scale + CARD_BORDER_WIDTH - borderWidth;
+  const numberSize = {
+    width: NUMBER_WIDTH_EM * numberFontSize,
+    height: NUMBER_HEIGHT_EM * numberFontSize,
+  };
+
+  return (
+    <GaugeCard
+      testID={`${axis}-card`}
+      palette={palette}
+      style={[styles.card, { borderWidth, padding, gap: CARD_METRICS.gap * scale }]}
+    >
+      <TiltCardContent
+        layout={layout}
+        dial={
+          <TiltDial
+            axis={axis}
+            size={dialSize}
+            angleDeg={angleDeg}
+            level={level}
+            palette={gaugePalette}
+          >
+            <ExtremeDots axis={axis} dialSize={dialSize} />
+          </TiltDial>
+        }
+        label={<AxisLabel {...partProps} level={level} />}
+        number={
+          <PressableArea
+            accessibilityHint="Resets min and max"
+            onPress={onPressNumber}
+            style={[styles.number, numberSize, layout.form === 'tall' && styles.centeredNumber]}
+          >
+            <AngleNumber
+              testID={`${axis}-value`}
+              axis={axis}
+              color={palette.number}
+              fontSize={numberFontSize}
+            />
+          </PressableArea>
+        }
+        description={
+          <>
+            <DirectionText {...partProps} />
+            {axis === 'pitch' && <GradeText {...partProps} />}
+          </>
+        }
+        badges={<ExtremeBadges {...partProps} />}
+      />
+      <IndicatorBar {...partProps} width={layout.contentWidth} />
+    </GaugeCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  number: { alignItems: 'flex-end', justifyContent: 'center', minHeight: sizes.touchTarget },
+  centeredNumber: { alignItems: 'center' },
+});
