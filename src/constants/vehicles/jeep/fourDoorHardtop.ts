@@ -10,6 +10,7 @@ import type { Vehicle } from '../../../lib/vehicles/vehicleTypes';
 import {
   drawBody,
   drawDoorHandles,
+  drawDoorHinges,
   drawFill,
   drawGlass,
   drawMolding,
@@ -36,13 +37,13 @@ export const fourDoorHardtop: Vehicle = {
   group: 'makerA',
   label: 'Four-door hardtop',
   drawSide: () => ({
-    frame: drawFrameRail(40, 420, 56),
+    frame: drawFrameRail(40, 420, 60),
     spareWheel: drawSpareTread(WHEEL, { x: 15, y: 130 }),
     roofRack: drawRoofRack({ left: 46, right: 252, roofY: 212, legCount: 4 }),
     body: drawBody(
       SHADING,
       createPolygons(
-        '32,78 32,146 37,212r10 270,212r8 294,150 398,143r10 412,136r8 414,84 308,64 164,64',
+        '32,78 32,146 37,212r10 270,212r8 294,150 398,143r10 412,136r8 414,110 330,110 304,64 164,64 136,110 62,110 40,78',
       ),
     ),
     roof: drawPanel('ivory', createPolygons('36,201 37,212r10 270,212r8 274,201')),
@@ -63,11 +64,7 @@ export const fourDoorHardtop: Vehicle = {
       ),
     ),
     handles: drawDoorHandles(124, 123, 197),
-    hinges: drawFill(
-      'trim',
-      repeatShape(createRect(182, 90, 11, 6, 2), 2, { y: 24 }),
-      repeatShape(createRect(277, 90, 11, 6, 2), 2, { y: 24 }),
-    ),
+    hinges: drawDoorHinges(88, 189, 284),
     headlamp: drawPanel('clearLamp', createRect(409, 116, 8, 20, 4)),
     arches: drawWheelArches(
       'trim',

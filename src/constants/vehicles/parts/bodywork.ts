@@ -1,5 +1,11 @@
 import { clipToBand } from '../../../lib/vehicles/clipToBand';
-import { computeBounds, createRect, type Contour, type Shape } from '../../../lib/vehicles/shapes';
+import {
+  computeBounds,
+  createRect,
+  repeatShape,
+  type Contour,
+  type Shape,
+} from '../../../lib/vehicles/shapes';
 import type { Paint } from '../../../lib/vehicles/vehiclePalette';
 import type { VehiclePart } from '../../../lib/vehicles/vehicleTypes';
 
@@ -97,9 +103,19 @@ export function drawMolding(material: Material, width: number, lines: Shape): Ve
 
 /** Paints a wheel well over the body under each line in `arches`, with a flare along the line. */
 export function drawWheelArches(flare: Material, flareWidth: number, arches: Shape): VehiclePart {
-  return [...drawFill('shadow', arches), ...drawMolding(flare, flareWidth, arches)];
+  const wells = arches.map((arch) => ({ ...arch, isClosed: true }));
+  return [
+    { shape: wells, fill: 'shadow', stroke: 'shadow', strokeWidth: 2 * EDGE_WIDTH },
+    ...drawMolding(flare, flareWidth, arches),
+  ];
 }
 
 export function drawDoorHandles(y: number, ...xValues: number[]): VehiclePart {
   return drawPanel('tire', ...xValues.map((x) => createRect(x, y, 17, 5, 2.5)));
+}
+
+/** Draws an exposed upper and lower hinge at each of `xValues`. `y` is the lower hinge's. */
+export function drawDoorHinges(y: number, ...xValues: number[]): VehiclePart {
+  const lowerHinges = xValues.flatMap((x) => createRect(x - 7, y, 11, 6, 2));
+  return drawFill('trim', repeatShape(lowerHinges, 2, { y: 26 }));
 }

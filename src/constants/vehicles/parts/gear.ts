@@ -1,4 +1,5 @@
 import {
+  createCircle,
   createLines,
   createPair,
   createPolygons,
@@ -7,7 +8,7 @@ import {
   type Bounds,
 } from '../../../lib/vehicles/shapes';
 import type { VehiclePart } from '../../../lib/vehicles/vehicleTypes';
-import { drawMolding, drawPanel, drawStroke } from './bodywork';
+import { drawFill, drawMolding, drawPanel, drawStroke, type Material } from './bodywork';
 
 interface RackMount {
   left: number;
@@ -66,5 +67,56 @@ export function drawNumberPlate(centerX: number, y: number): VehiclePart {
   return [
     ...drawPanel('ivory', createRect(centerX - 17, y, 34, 14, 2)),
     ...drawStroke('tube', 2.6, repeatShape(character, 5, { x: 5 })),
+  ];
+}
+
+/** Draws a rack with a rail around its load. Paint the load first. */
+export function drawRoofBasket(mount: RackMount): VehiclePart {
+  const { left, right, roofY, legCount } = mount;
+  const floorY = roofY + RACK_HEIGHT - 2;
+  const railY = floorY + 15;
+  const rail = createLines(
+    `${left + 3},${floorY} ${left},${railY}r6 ${right},${railY}r6 ${right - 3},${floorY}`,
+  );
+  const postSpacing = (right - left) / (legCount + 1);
+  const post = createLines(`${left + postSpacing},${floorY} ${left + postSpacing},${railY}`);
+  return [
+    ...drawStroke('tube', 3.4, rail, repeatShape(post, legCount, { x: postSpacing })),
+    ...drawRoofRack(mount),
+  ];
+}
+
+/** Draws a strapped load, such as a storage case or a folded roof tent. */
+export function drawCargo(material: Material, { left, right, bottom, top }: Bounds): VehiclePart {
+  const width = right - left;
+  const strap = createLines(
+    `${left + width * 0.22},${bottom + 1} ${left + width * 0.22},${top - 1}`,
+  );
+  return [
+    ...drawPanel(material, createRect(left, bottom, width, top - bottom, 6)),
+    ...drawStroke('tire', 3.4, repeatShape(strap, 2, { x: width * 0.56 })),
+  ];
+}
+
+/** `x` and `y` are the bottom left corner. */
+export function drawSandLadder(x: number, y: number, length: number): VehiclePart {
+  const columnCount = Math.round(length / 14);
+  const holeRow = repeatShape(createCircle(x + 10, y + 7, 2.8), columnCount, {
+    x: (length - 20) / (columnCount - 1),
+  });
+  return [
+    ...drawPanel('alloy', createRect(x, y, length, 24, 6)),
+    ...drawFill('steel', repeatShape(holeRow, 2, { y: 10 })),
+  ];
+}
+
+/** Draws a forward-facing driving lamp from the side. `x` and `y` are the centre of its lens. */
+export function drawSpotlight(x: number, y: number): VehiclePart {
+  return [
+    ...drawPanel(
+      'trim',
+      createPolygons(`${x},${y + 9} ${x - 14},${y + 8}r9 ${x - 14},${y - 8}r9 ${x},${y - 9}`),
+    ),
+    ...drawPanel('clearLamp', createRect(x - 1, y - 9, 6, 18, 3)),
   ];
 }

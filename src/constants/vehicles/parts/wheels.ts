@@ -153,3 +153,18 @@ export function drawRearTires(
     createPair(createTreadGrooves(outerX - width, bottom, width, 2 * radius)),
   );
 }
+
+/** Draws a spare wheel that lies flat on a roof or bonnet, with its underside centred on `base`. */
+export function drawFlatSpare({ radius }: Wheel, base: Point): VehiclePart {
+  const width = 2 * radius * SPARE_SCALE;
+  const height = radius * 0.55;
+  const left = base.x - width / 2;
+  const x = left + 9;
+  const groove = createLines(
+    `${x},${base.y + 3} ${x},${base.y + height * 0.4} ${x + 4},${base.y + height * 0.6} ${x + 4},${base.y + height - 3}`,
+  );
+  return drawTreads(
+    createRect(left, base.y, width, height, 8),
+    repeatShape(groove, 6, { x: (width - 22) / 5 }),
+  );
+}
