@@ -1,0 +1,24 @@
+import { line } from 'd3-shape';
+
+import { CANVAS_SIZE } from './Background';
+
+export type Point = [x: number, y: number];
+
+export const CANVAS_PATH = `M0 0H${CANVAS_SIZE}V${CANVAS_SIZE}H0Z`;
+
+export function createSequence<Item>(length: number, createItem: (index: number) => Item): Item[] {
+  return Array.from({ length }, (_, index) => createItem(index));
+}
+
+export function createLinePath(points: Point[]): string {
+  return line().digits(1)(points) ?? '';
+}
+
+export function createPolygonPath(points: Point[]): string {
+  return `${createLinePath(points)}Z`;
+}
+
+export function createCirclePath([x, y]: Point, radius: number): string {
+  const halfArc = `a${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${halfArc} ${2 * radius} 0${halfArc} ${-2 * radius} 0Z`;
+}
