@@ -2,17 +2,24 @@ import { z } from 'zod';
 
 import { colors } from '../../constants/theme';
 import { ORIENTATION_LOCKS } from '../../services/ScreenRotation';
+import { normalizeCustomName } from './customName';
+
+export const BRIGHTNESS_RANGE = { min: 0.1, max: 1 };
 
 const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
-/** The name of a stored file; see FileStorage. */
-const storedFileNameSchema = z.string().nullable().catch(null);
+/** The name of a stored file; see FileStorage. A path could address another of the app's files. */
+const storedFileNameSchema = z
+  .string()
+  .regex(/^[\w-]+\.\w+$/)
+  .nullable()
+  .catch(null);
 
 export const displaySettingsShape = {
   fullScreen: z.boolean().catch(true),
   /** Null leaves the brightness to the system. */
-  brightness: z.number().min(0.1).max(1).nullable().catch(null),
+  brightness: z.number().min(BRIGHTNESS_RANGE.min).max(BRIGHTNESS_RANGE.max).nullable().catch(null),
   orientationLock: z.enum(ORIENTATION_LOCKS).catch('auto'),
-  customName: z.string().catch(''),
+  customName: z.string().overwrite(normalizeCustomName).catch(''),
   vehicleIconId: z.string().catch('fourDoorHardtop'),
   customRearUri: storedFileNameSchema,
   customSideUri: storedFileNameSchema,
