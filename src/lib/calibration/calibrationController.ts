@@ -19,8 +19,10 @@ import { estimateSlope, MAX_GROUND_SLOPE_DEG } from './twoPositionCalibration';
 /** If zero moves further than this, the extremes were measured from a wrong zero and are reset. */
 const MAX_ZERO_SHIFT_DEG = 2;
 
-export type SlopeCalibrationResult =
-  { outcome: 'saved'; slopeDeg: number } | { outcome: MeasurementFailure | 'tooSteep' };
+export type CalibrationFailure = MeasurementFailure | 'tooSteep';
+
+type SlopeCalibrationResult =
+  { outcome: 'saved'; slopeDeg: number } | { outcome: CalibrationFailure };
 
 export interface CalibrationController extends Controller {
   /** Measures gravity on level ground and stores it as zero. */

@@ -1,8 +1,7 @@
 import type { LocationFix } from '../../services/LocationSource';
+import { isAccuracyBelow, WEAK_FIX_ACCURACY_M } from '../position/fixAccuracy';
 
-/** The speed of a fix with this accuracy or worse is not reliable. */
-const MAX_SPEED_FIX_ACCURACY_M = 25;
-
+/** Returns the speed of `fix`, or null if there is no fix or the fix is weak. */
 export function getReliableSpeedMps(fix: LocationFix | null): number | null {
-  return fix && (fix.accuracyM ?? Infinity) < MAX_SPEED_FIX_ACCURACY_M ? fix.speedMps : null;
+  return fix && isAccuracyBelow(fix, WEAK_FIX_ACCURACY_M) ? fix.speedMps : null;
 }

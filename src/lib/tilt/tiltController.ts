@@ -8,6 +8,7 @@ import { startExtremesController } from '../extremes/extremesController';
 import type { AppStores } from '../runtime/appStores';
 import { startDeviceStateController } from './deviceStateController';
 import { startPipelineController } from './pipelineController';
+import { startStallNoticeController } from './stallNoticeController';
 
 export interface TiltController extends CalibrationController {
   resetExtremes: () => void;
@@ -23,6 +24,7 @@ export function startTiltController(
     extremes,
     calibration,
     startCradleTurnController(services, stores, extremes),
+    startStallNoticeController(stores),
     startPipelineController(services, stores),
     startDeviceStateController(services, stores),
   ];

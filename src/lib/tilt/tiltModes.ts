@@ -13,10 +13,6 @@ export function isModeAvailable(mode: TiltMode, availability: MotionAvailability
   return availability[SENSOR_BY_MODE[mode]];
 }
 
-export function isMotionCorrectionAvailable(availability: MotionAvailability): boolean {
-  return availability.accelerometer && availability.gyroscope && availability.deviceMotion;
-}
-
 /** Returns `chosenMode`, or `accel` if the phone lacks its sensor. */
 export function resolveActiveMode(
   chosenMode: TiltMode,
@@ -29,5 +25,6 @@ export function isMotionCorrectionActive(
   { mode, motionCorrection }: Pick<Settings, 'mode' | 'motionCorrection'>,
   availability: MotionAvailability,
 ): boolean {
-  return mode === 'fusion' && motionCorrection && isMotionCorrectionAvailable(availability);
+  const { accelerometer, gyroscope, deviceMotion } = availability;
+  return mode === 'fusion' && motionCorrection && accelerometer && gyroscope && deviceMotion;
 }

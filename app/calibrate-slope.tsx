@@ -1,0 +1,1 @@
+export { SlopeCalibrationScreen as default } from '../src/components/calibration/SlopeCalibrationScreen';

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import type { MeasurementFailure, ProgressListener } from '../../lib/calibration/levelMeasurement';
+import { PillButton } from '../common/PillButton';
+import { CalibrationScreenContainer } from './CalibrationScreenContainer';
+import { ColumnPair } from './ColumnPair';
+import { InstructionCard } from './InstructionCard';
+import { LevelGroundDrawing } from './LevelGroundDrawing';
+import { LiveReadingCard } from './LiveReadingCard';
+import { MeasureButton } from './MeasureButton';
+import { MountAngleCard } from './MountAngleCard';
+import { ResetCalibrationButton } from './ResetCalibrationButton';
+import { returnToGauge } from './returnToGauge';
+
+const INSTRUCTIONS = [
+  'Park on level ground. The engine can idle.',
+  'Fix the phone firmly in its mount.',
+  'Tap Set level and sit still for two seconds.',
+];
+
+export function CalibrateScreen(): ReactElement {
+  const { controllers, services } = useAppRuntime();
+
+  async function setLevel(onProgress: ProgressListener): Promise<MeasurementFailure | null> {
+    const outcome = await controllers.tilt.setLevel(onProgress);
+    if (outcome !== 'saved') return outcome;
+    services.system.announceMessage('Level set');
+    returnToGauge();
+    return null;
+  }
+
+  return (
+    <CalibrationScreenContainer title="Calibrate">
+      <ColumnPair
+        first={<InstructionCard drawing={<LevelGroundDrawing />} instructions={INSTRUCTIONS} />}
+        second={
+          <>
+            <MeasureButton label="Set level" onMeasure={setLevel} />
+            <PillButton
+              variant="outlined"
+              label="No level ground?"
+              onPress={() => router.navigate('/calibrate-slope')}
+            />
+            <LiveReadingCard />
+          </>
+        }
+      />
+      <MountAngleCard />
+      <ResetCalibrationButton />
+    </CalibrationScreenContainer>
+  );
+}

@@ -1,0 +1,15 @@
+export const DRAWING_PALETTE = {
+  skyTop: '#121B1C',
+  skyHorizon: '#2C423C',
+  farRidge: '#25362F',
+  nearRidge: '#1D2A26',
+  ground: '#111615',
+  stone: '#2A3230',
+  glass: '#3C5559',
+  cabFloor: '#101414',
+  dashboard: '#2A3130',
+  seat: '#39413F',
+  seatBack: '#48514E',
+  steeringWheel: '#87918E',
+  bodyShade: 'rgba(0, 0, 0, 0.22)',
+} as const;

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { ScreenContainer } from '../common/ScreenContainer';
+import { GuideButton } from '../guide/GuideButton';
+import { PositionSettingsCards } from './PositionSettingsCards';
+import { RollDirectionCard } from './RollDirectionCard';
+import { TiltModeCard } from './TiltModeCard';
+import { TiltResponseCard } from './TiltResponseCard';
+import { UnitsCard } from './UnitsCard';
+
+export function SensorSettingsScreen(): ReactElement {
+  return (
+    <ScreenContainer title="Sensors" headerAction={<GuideButton pageId="modes" />}>
+      <TiltModeCard />
+      <TiltResponseCard />
+      <RollDirectionCard />
+      <PositionSettingsCards />
+      <UnitsCard />
+    </ScreenContainer>
+  );
+}
