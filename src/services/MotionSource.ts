@@ -7,7 +7,7 @@ export interface MotionAvailability {
 }
 
 export interface VectorSample {
-  /** Sensor time. The origin is arbitrary, so only differences are meaningful. */
+  /** Sensor time. All sensors share one arbitrary origin, so only differences are meaningful. */
   timestampSec: number;
   vector: Vector3;
 }

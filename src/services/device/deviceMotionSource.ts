@@ -1,0 +1,55 @@
+import { Accelerometer, DeviceMotion, Gyroscope, type DeviceSensor } from 'expo-sensors';
+import { Platform } from 'react-native';
+
+import { STANDARD_GRAVITY_MPS2 } from '../../utils/math';
+import { scaleVector } from '../../utils/vectors';
+import type { MotionSource } from '../MotionSource';
+import type { Unsubscribe } from '../types';
+import { createDeviceMotionConverter, toVector } from './deviceMotionEvents';
+
+/** Both platforms report in g. A phone lying face up reads z = +1 on Android and z = −1 on iOS. */
+const ACCELEROMETER_SCALE = Platform.OS === 'ios' ? -STANDARD_GRAVITY_MPS2 : STANDARD_GRAVITY_MPS2;
+/** Android drops a sample that arrives exactly on the interval, which would halve a 50 Hz sensor. */
+const INTERVAL_MARGIN_MS = Platform.OS === 'android' ? 2 : 0;
+
+function subscribeSensor<Measurement>(
+  sensor: DeviceSensor<Measurement>,
+  intervalMs: number,
+  listener: (measurement: Measurement) => void,
+): Unsubscribe {
+  sensor.setUpdateInterval(intervalMs - INTERVAL_MARGIN_MS);
+  const subscription = sensor.addListener(listener);
+  return () => subscription.remove();
+}
+
+/** None of these sensors needs a run-time permission on either platform. */
+export function createDeviceMotionSource(): MotionSource {
+  return {
+    async getAvailability() {
+      const [accelerometer, gyroscope, deviceMotion] = await Promise.all([
+        Accelerometer.isAvailableAsync(),
+        Gyroscope.isAvailableAsync(),
+        DeviceMotion.isAvailableAsync(),
+      ]);
+      return { accelerometer, gyroscope, deviceMotion };
+    },
+    subscribeAccelerometer: (intervalMs, listener) =>
+      subscribeSensor(Accelerometer, intervalMs, (event) =>
+        listener({
+          timestampSec: event.timestamp,
+          vector: scaleVector(toVector(event), ACCELEROMETER_SCALE),
+        }),
+      ),
+    subscribeGyroscope: (intervalMs, listener) =>
+      subscribeSensor(Gyroscope, intervalMs, (event) =>
+        listener({ timestampSec: event.timestamp, vector: toVector(event) }),
+      ),
+    subscribeDeviceMotion(intervalMs, listener) {
+      const convertEvent = createDeviceMotionConverter();
+      return subscribeSensor(DeviceMotion, intervalMs, (event) => {
+        const sample = convertEvent(event);
+        if (sample !== null) listener(sample);
+      });
+    },
+  };
+}
