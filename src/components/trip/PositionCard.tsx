@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useSettings } from '../../hooks/useSettings';
+import { Card } from '../common/Card';
+import { CompassPanel } from './CompassPanel';
+import { PositionTiles } from './PositionTiles';
+import type { TripLayout } from './tripLayout';
+
+interface PositionCardProps {
+  layout: TripLayout;
+}
+
+export function PositionCard({ layout }: PositionCardProps): ReactElement {
+  const hasCompass = useSettings(({ compassSource }) => compassSource !== 'off');
+  const isRow = hasCompass && layout.isRoseBesideTiles;
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.content, isRow && styles.row]}>
+        {hasCompass && (
+          <CompassPanel roseSize={layout.roseSize} style={isRow && styles.compassInRow} />
+        )}
+        <PositionTiles layout={layout} isSingleColumn={isRow} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+  content: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  compassInRow: { flex: 1 },
+});
