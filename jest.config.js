@@ -1,6 +1,6 @@
 /** Packages that ship JSX or ES modules, which Jest must transform. */
 const transformIgnorePatterns = [
-  '/node_modules/(?!(@?react-native|@?expo|standard-navigation|reanimated-color-picker|d3-|internmap|fast-xml-builder|xml-naming|path-expression-matcher))',
+  '/node_modules/(?!(@?react-native|@?expo|standard-navigation|reanimated-color-picker|d3-|internmap|fast-xml-builder|unicode-segmenter|xml-naming|path-expression-matcher))',
   '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
 ];
 
@@ -8,6 +8,7 @@ const transformIgnorePatterns = [
 const logicProject = {
   displayName: 'logic',
   testEnvironment: 'node',
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   testMatch: ['<rootDir>/{src/lib,src/utils,dev}/**/*.test.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPropertyTests.ts'],
   transformIgnorePatterns,
@@ -17,6 +18,8 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // The preset transforms .js and .ts files, but d3 ships .mjs.
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: [
       '<rootDir>/src/{components,constants,hooks,services}/**/*.test.{ts,tsx}',
