@@ -1,0 +1,33 @@
+import fc from 'fast-check';
+
+import { DISTANCE_UNITS } from '../../utils/units';
+import { computeScaleBar } from './scaleBar';
+
+describe('computeScaleBar', () => {
+  it.each([
+    { metresPerPoint: 1, unit: 'km', label: '50 m', width: 50 },
+    { metresPerPoint: 25, unit: 'km', label: '1 km', width: 40 },
+    { metresPerPoint: 10, unit: 'mi', label: '1,000 ft', width: 30.48 },
+    { metresPerPoint: 100, unit: 'mi', label: '2 mi', width: 32.19 },
+  ] as const)(
+    'is $label at $metresPerPoint m per point',
+    ({ metresPerPoint, unit, label, width }) => {
+      expect(computeScaleBar(metresPerPoint, 60, unit)).toEqual({
+        label,
+        width: expect.closeTo(width),
+      });
+    },
+  );
+
+  it('fills between 40% and all of maxWidth at every scale', () => {
+    const scales = fc.double({ min: 0.05, max: 100_000, noNaN: true });
+    fc.assert(
+      fc.property(scales, fc.constantFrom(...DISTANCE_UNITS), (metresPerPoint, unit) => {
+        const { width } = computeScaleBar(metresPerPoint, 60, unit);
+
+        expect(width).toBeGreaterThan(23.99);
+        expect(width).toBeLessThan(60.01);
+      }),
+    );
+  });
+});

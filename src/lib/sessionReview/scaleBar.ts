@@ -1,0 +1,34 @@
+import { formatNumber } from '../../utils/formatters';
+import { convertFromMetres, convertToMetres, type DistanceUnit } from '../../utils/units';
+
+const SHORT_DISTANCE_UNITS = { km: 'm', mi: 'ft' } as const;
+
+export interface ScaleBar {
+  width: number;
+  label: string;
+}
+
+/** Returns the largest number of the form 1, 2 or 5 times a power of ten that is at most `value`. */
+function floorToRoundNumber(value: number): number {
+  const powerOfTen = 10 ** Math.floor(Math.log10(value));
+  const multiplier = [5, 2].find((candidate) => candidate * powerOfTen <= value) ?? 1;
+  return multiplier * powerOfTen;
+}
+
+/** Returns the longest bar of a round distance that fits into `maxWidth` points. */
+export function computeScaleBar(
+  metresPerPoint: number,
+  maxWidth: number,
+  distanceUnit: DistanceUnit,
+): ScaleBar {
+  const maxLengthM = maxWidth * metresPerPoint;
+  const unit =
+    maxLengthM >= convertToMetres(1, distanceUnit)
+      ? distanceUnit
+      : SHORT_DISTANCE_UNITS[distanceUnit];
+  const length = floorToRoundNumber(convertFromMetres(maxLengthM, unit));
+  return {
+    width: convertToMetres(length, unit) / metresPerPoint,
+    label: `${formatNumber(length)} ${unit}`,
+  };
+}
