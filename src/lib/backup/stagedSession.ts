@@ -1,0 +1,51 @@
+import { createDataSet } from '../logging/database/dataSetTable';
+import { listEpisodes, saveEpisodes } from '../logging/database/episodeTable';
+import type { LogDatabase } from '../logging/database/logDatabase';
+import { findStoredSampleIds, insertSamples } from '../logging/database/sampleTable';
+import type { StoredSession } from '../logging/database/sessionTable';
+import type { LogEpisode, LogSample, LogSession } from '../logging/logTypes';
+
+/** What a backup holds for one session id, beyond what this phone already has. */
+export interface StagedSession {
+  sessionId: string;
+  /** Null until the session's own record is read, which can be after its samples. */
+  backupSession: LogSession | null;
+  localSession: StoredSession | null;
+  /** The unreferenced data set that holds the new records. Null while there are none. */
+  dataSetId: number | null;
+  newSampleCount: number;
+}
+
+export async function stageSamples(
+  database: LogDatabase,
+  staged: StagedSession,
+  samples: LogSample[],
+): Promise<void> {
+  const sampleIds = samples.map(({ id }) => id);
+  const localIds =
+    staged.localSession &&
+    (await findStoredSampleIds(database, staged.localSession.dataSetId, sampleIds));
+  const newSamples = samples.filter(({ id }) => !localIds?.has(id));
+  if (newSamples.length === 0) return;
+  staged.dataSetId ??= await database.runTransaction(createDataSet);
+  await insertSamples(database, staged.dataSetId, newSamples);
+  staged.newSampleCount += newSamples.length;
+}
+
+/** An episode that was still open in an earlier backup is replaced by its longer version. */
+export async function stageEpisodes(
+  database: LogDatabase,
+  staged: StagedSession,
+  episodes: LogEpisode[],
+): Promise<void> {
+  const localEpisodes = staged.localSession
+    ? await listEpisodes(database, staged.localSession.dataSetId)
+    : [];
+  const localEndTimesMs = new Map(localEpisodes.map(({ id, endedAtMs }) => [id, endedAtMs]));
+  const newEpisodes = episodes.filter(
+    ({ id, endedAtMs }) => endedAtMs > (localEndTimesMs.get(id) ?? -Infinity),
+  );
+  if (newEpisodes.length === 0) return;
+  staged.dataSetId ??= await database.runTransaction(createDataSet);
+  await saveEpisodes(database, staged.dataSetId, newEpisodes, 'ABORT');
+}

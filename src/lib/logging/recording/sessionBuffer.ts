@@ -1,0 +1,85 @@
+import type { LocationFix } from '../../../services/LocationSource';
+import { roundToDecimals } from '../../../utils/math';
+import type { AlarmLevel, AlarmState } from '../../alarms/alarmState';
+import type { TiltAxis } from '../../tilt/tiltState';
+import { addTripSegment, type Odometer } from '../../trip/addTripSegment';
+import type { LogEpisode, LogSample, LogSession, SessionRecords } from '../logTypes';
+import { includeAngles, NO_EXTREMES } from '../sessionExtremes';
+import { extendEpisode, isSameEpisode, startEpisode } from './episodes';
+import type { Measurement } from './measurement';
+import { getDueSampleTimeMs } from './sampleSchedule';
+
+export type SessionHeader = Pick<
+  LogSession,
+  'id' | 'startedAtMs' | 'intervalSec' | 'mode' | 'driverSide'
+>;
+
+/** Turns readings into the records of one session, and holds them until they are saved. */
+export interface SessionBuffer {
+  addMeasurement: (measurement: Measurement, levels: AlarmState['levels']) => void;
+  addFix: (fix: LocationFix, timeMs: number) => void;
+  /** Returns the session as it stands, with its unsaved samples and episodes. */
+  getBatch: () => SessionRecords;
+  /** Releases the records of `batch`. Call it only after they have been committed. */
+  releaseBatch: (batch: SessionRecords) => void;
+}
+
+export function createSessionBuffer(header: SessionHeader): SessionBuffer {
+  const unsavedSamples = new Set<LogSample>();
+  const unsavedEpisodes = new Set<LogEpisode>();
+  const lastEpisodes: Partial<Record<TiltAxis, LogEpisode>> = {};
+  let lastSampleTimeMs: number | null = null;
+  let sampleCount = 0;
+  let episodeCount = 0;
+  let extremes = NO_EXTREMES;
+  let odometer: Odometer = { distanceM: 0, lastFix: null };
+
+  function addSampleIfDue(measurement: Measurement): void {
+    const timeMs = getDueSampleTimeMs(header, lastSampleTimeMs, measurement.timeMs);
+    if (timeMs === null) return;
+    lastSampleTimeMs = timeMs;
+    sampleCount += 1;
+    unsavedSamples.add({ ...measurement, timeMs, id: sampleCount });
+  }
+
+  function updateEpisode(axis: TiltAxis, level: AlarmLevel, measurement: Measurement): void {
+    if (level === 'ok') return;
+    let episode = lastEpisodes[axis];
+    if (episode && isSameEpisode(episode, measurement)) {
+      unsavedEpisodes.delete(episode);
+      episode = extendEpisode(episode, level, measurement);
+    } else {
+      episodeCount += 1;
+      episode = startEpisode({ id: episodeCount, axis, level }, measurement);
+    }
+    lastEpisodes[axis] = episode;
+    unsavedEpisodes.add(episode);
+  }
+
+  return {
+    addMeasurement(measurement, levels) {
+      extremes = includeAngles(extremes, measurement);
+      updateEpisode('roll', levels.roll, measurement);
+      updateEpisode('pitch', levels.pitch, measurement);
+      addSampleIfDue(measurement);
+    },
+    addFix(fix, timeMs) {
+      odometer = addTripSegment(odometer, fix, timeMs);
+    },
+    getBatch: () => ({
+      session: {
+        ...header,
+        ...extremes,
+        endedAtMs: lastSampleTimeMs ?? header.startedAtMs,
+        sampleCount,
+        distanceM: odometer.lastFix && roundToDecimals(odometer.distanceM, 1),
+      },
+      samples: [...unsavedSamples],
+      episodes: [...unsavedEpisodes],
+    }),
+    releaseBatch({ samples, episodes }) {
+      for (const sample of samples) unsavedSamples.delete(sample);
+      for (const episode of episodes) unsavedEpisodes.delete(episode);
+    },
+  };
+}

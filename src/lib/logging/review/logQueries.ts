@@ -1,0 +1,52 @@
+import type { SqlExecutor } from '../../../services/SqlDatabase';
+import { listEpisodes } from '../database/episodeTable';
+import { countSamplesBefore, readSamplePage } from '../database/sampleTable';
+import { findSession, listSessions } from '../database/sessionTable';
+import type { IndexedSample, SessionDetail, SessionListItem } from '../logTypes';
+import { loadOverview } from './loadOverview';
+import { splitGraphSegments, splitRouteSegments } from '../sampleGaps';
+
+/** Each query rejects on a database error. Calling it again retries opening the database. */
+export interface LogQueries {
+  /** Newest first. */
+  listSessions: () => Promise<SessionListItem[]>;
+  /** Resolves to null for an unknown `sessionId`. */
+  getSessionDetail: (sessionId: string) => Promise<SessionDetail | null>;
+  /** Resolves to at most `count` samples in time order. */
+  getSamplePage: (sessionId: string, startIndex: number, count: number) => Promise<IndexedSample[]>;
+  /** Resolves to null if the session has no samples. */
+  findNearestSample: (sessionId: string, timeMs: number) => Promise<IndexedSample | null>;
+}
+
+export function createLogQueries(database: SqlExecutor): LogQueries {
+  return {
+    listSessions: () => listSessions(database),
+
+    async getSessionDetail(sessionId) {
+      const session = await findSession(database, sessionId);
+      if (!session) return null;
+      const points = await loadOverview(database, session);
+      return {
+        session,
+        graphSegments: splitGraphSegments(points, session.intervalSec),
+        routeSegments: splitRouteSegments(points, session.intervalSec),
+        episodes: await listEpisodes(database, session.dataSetId),
+      };
+    },
+
+    async getSamplePage(sessionId, startIndex, count) {
+      const session = await findSession(database, sessionId);
+      return session ? readSamplePage(database, session.dataSetId, startIndex, count) : [];
+    },
+
+    async findNearestSample(sessionId, timeMs) {
+      const session = await findSession(database, sessionId);
+      if (!session) return null;
+      const earlierCount = await countSamplesBefore(database, session.dataSetId, timeMs);
+      const startIndex = Math.max(0, earlierCount - 1);
+      const [first, second] = await readSamplePage(database, session.dataSetId, startIndex, 2);
+      if (!first) return null;
+      return second && second.timeMs - timeMs < timeMs - first.timeMs ? second : first;
+    },
+  };
+}
