@@ -14,6 +14,7 @@ import {
   type AlarmEpisode,
 } from './alarmEpisode';
 import { computeAlarmLevel } from './alarmLevel';
+import { INITIAL_ALARM_STATE } from './alarmState';
 
 export interface AlarmEvaluator extends Controller {
   /** Silences each sounding episode until its angle falls below the warning limit. */
@@ -73,7 +74,7 @@ export function startAlarmEvaluator(
   function resetEpisodes(): void {
     lastReading = null;
     episodes = mapAxes(() => IDLE_EPISODE);
-    publishState();
+    publishState(INITIAL_ALARM_STATE.levels);
   }
 
   const unsubscribers = [

@@ -3,7 +3,7 @@ import type { TiltAxis } from '../tilt/tiltState';
 export type AlarmLevel = 'ok' | 'warning' | 'danger';
 
 export interface AlarmState {
-  /** The indicator for the latest reading. It keeps its last value while there is no reading. */
+  /** The indicator for the latest reading. It keeps its last value while the sensor is stalled. */
   levels: Record<TiltAxis, AlarmLevel>;
   /** `muted`: the sound would be playing, but the user has silenced this episode. */
   sound: 'silent' | 'playing' | 'muted';
