@@ -12,11 +12,15 @@ export function useMeasuredSize(): [
   onLayout: (event: LayoutChangeEvent) => void,
 ] {
   const [size, setSize] = useState<MeasuredSize | null>(null);
-  return [
-    size,
-    ({ nativeEvent: { layout } }) => {
-      // A screen that is hidden under another one reports an empty layout.
-      if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-    },
-  ];
+
+  function measureSize(event: LayoutChangeEvent): void {
+    const { width, height } = event.nativeEvent.layout;
+    // A screen that is hidden under another one reports an empty layout.
+    if (width === 0) return;
+    setSize((previous) =>
+      previous?.width === width && previous.height === height ? previous : { width, height },
+    );
+  }
+
+  return [size, measureSize];
 }

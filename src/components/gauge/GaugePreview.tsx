@@ -20,8 +20,14 @@ export const GAUGE_PREVIEW_ASPECT_RATIO = 2.1;
 
 const CARD_INSET = 6;
 
+interface GaugePreviewProps {
+  aspectRatio?: number;
+}
+
 /** A live miniature of the gauge, for the screens that change its look. */
-export function GaugePreview(): ReactElement {
+export function GaugePreview({
+  aspectRatio = GAUGE_PREVIEW_ASPECT_RATIO,
+}: GaugePreviewProps): ReactElement {
   const palette = useGaugePalette();
   const [area, measureArea] = useMeasuredSize();
   const contentSize = area && {
@@ -29,7 +35,12 @@ export function GaugePreview(): ReactElement {
     height: area.height - 2 * CARD_INSET,
   };
   return (
-    <View accessible role="img" aria-label="Gauge preview" style={styles.preview}>
+    <View
+      accessible
+      role="img"
+      aria-label="Gauge preview"
+      style={[styles.preview, { aspectRatio }]}
+    >
       <GaugeBackground />
       <View style={styles.titleRow}>
         <GaugeTitle palette={palette} maxFontSize={typography.control.fontSize} />
@@ -80,7 +91,6 @@ function PreviewCard({
 const styles = StyleSheet.create({
   preview: {
     width: '100%',
-    aspectRatio: GAUGE_PREVIEW_ASPECT_RATIO,
     gap: spacing.sm,
     overflow: 'hidden',
     padding: spacing.md,
