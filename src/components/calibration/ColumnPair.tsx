@@ -23,6 +23,6 @@ export function ColumnPair({ first, second }: ColumnPairProps): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.lg },
+  row: { flexDirection: 'row' },
   half: { flex: 1 },
 });

@@ -12,7 +12,7 @@ interface InstructionCardProps {
 
 export function InstructionCard({ drawing, instructions }: InstructionCardProps): ReactElement {
   return (
-    <Card>
+    <Card style={styles.card}>
       {drawing}
       {instructions.map((instruction, index) => (
         <View key={instruction} accessible style={styles.row}>
@@ -29,6 +29,7 @@ export function InstructionCard({ drawing, instructions }: InstructionCardProps)
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   badge: {
     alignItems: 'center',

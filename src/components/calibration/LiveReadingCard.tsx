@@ -44,7 +44,7 @@ function AxisReadout({ axis }: AxisProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   axis: { flex: 1, alignItems: 'center', gap: spacing.sm },
   readout: { alignItems: 'center' },
 });

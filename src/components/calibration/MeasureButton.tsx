@@ -13,6 +13,8 @@ const FAILURE_MESSAGES: Record<Exclude<CalibrationFailure, 'canceled'>, string> 
   moved: 'The phone moved, so nothing was saved. Let go of it, sit still and try again.',
   driving: 'The vehicle is moving, so nothing was saved. Stop, then try again.',
   noReading: 'The motion sensor stopped, so nothing was saved. Keep Sidehill open and try again.',
+  unchanged:
+    'Both measurements are the same. Turn the vehicle round first. If you already have, this spot is level: go back and tap Set level.',
   tooSteep: `The ground slopes more than ${MAX_GROUND_SLOPE_DEG}°, or the phone shifted in its mount. Start over on a flatter spot.`,
 };
 

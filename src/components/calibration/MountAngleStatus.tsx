@@ -15,17 +15,17 @@ const STATUS_CONTENT: Record<MountYawStatus, { icon: IconName; label: string; hi
   learning: {
     icon: 'hourglass-outline',
     label: 'Not learned yet',
-    hint: 'A phone turned towards you mixes up pitch and roll. Sidehill learns the angle as you drive on a road, or you can set it below.',
+    hint: 'A phone turned towards you mixes up pitch and roll. Sidehill learns the angle as you drive on a road, or you can set it by hand.',
   },
   needsMotionCorrection: {
     icon: 'pause-circle-outline',
     label: 'Not learned yet',
-    hint: 'Learning needs Motion correction. If the phone is turned towards you, set the angle below.',
+    hint: 'Learning needs Motion correction. If the phone is turned towards you, set the angle by hand.',
   },
   needsLocation: {
     icon: 'pause-circle-outline',
     label: 'Not learned yet',
-    hint: 'Learning needs your precise location. If the phone is turned towards you, set the angle below.',
+    hint: 'Learning needs your precise location. If the phone is turned towards you, set the angle by hand.',
   },
   learned: {
     icon: 'checkmark-circle-outline',

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { colors } from '../../constants/theme';
 import { useSlopeCalibration } from '../../hooks/useSlopeCalibration';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { PillButton } from '../common/PillButton';
 import { CalibrationScreenContainer } from './CalibrationScreenContainer';
 import { ColumnPair } from './ColumnPair';
@@ -11,6 +8,7 @@ import { InstructionCard } from './InstructionCard';
 import { MeasureButton } from './MeasureButton';
 import { SlopeDrawing } from './SlopeDrawing';
 import { SlopeResult } from './SlopeResult';
+import { StepCard } from './StepCard';
 
 const STEP_CONTENT = {
   first: {
@@ -60,14 +58,13 @@ function SlopeCalibrationSteps(): ReactElement {
         />
       }
       second={
-        <Card heading={heading}>
-          <AppText variant="title">{title}</AppText>
-          <AppText color={colors.textSecondary}>{explanation}</AppText>
+        <>
+          <StepCard heading={heading} title={title} explanation={explanation} />
           <MeasureButton key={step.name} label={buttonLabel} onMeasure={measurePosition} />
           {isSecondStep && (
-            <PillButton variant="text" label="Start over" onPress={restartCalibration} />
+            <PillButton variant="outlined" label="Start over" onPress={restartCalibration} />
           )}
-        </Card>
+        </>
       }
     />
   );

@@ -5,7 +5,7 @@ import { colors } from '../../constants/theme';
 import { GroundScene } from './GroundScene';
 
 const DRAWN_SLOPE_DEG = 6;
-const WHEEL_MARKERS_PATH = 'M-41 5l6 10h-12zM43 5l6 10h-12z';
+const WHEEL_MARKERS_PATH = 'M-43 5l6 10h-12zM43 5l6 10h-12z';
 const TURN_ARROW_PATH = 'M86-20h22a17 17 0 0 0 0-34H88M96-62l-8 8 8 8';
 
 interface SlopeDrawingProps {

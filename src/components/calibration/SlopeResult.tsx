@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { formatDegrees } from '../../utils/formatters';
-import { EmptyPanel } from '../common/EmptyPanel';
+import { PillButton } from '../common/PillButton';
+import { ColumnPair } from './ColumnPair';
+import { LiveReadingCard } from './LiveReadingCard';
 import { returnToGauge } from './returnToGauge';
+import { StepCard } from './StepCard';
 
 interface SlopeResultProps {
   slopeDeg: number;
@@ -10,11 +13,18 @@ interface SlopeResultProps {
 
 export function SlopeResult({ slopeDeg }: SlopeResultProps): ReactElement {
   return (
-    <EmptyPanel
-      icon="checkmark-circle-outline"
-      title="Level is set"
-      message={`The ground here slopes ${formatDegrees(slopeDeg)}. The gauge shows that slope now, and will read zero on level ground.`}
-      action={{ label: 'Back to gauge', onPress: returnToGauge }}
+    <ColumnPair
+      first={<LiveReadingCard />}
+      second={
+        <>
+          <StepCard
+            heading="Done"
+            title="Level is set"
+            explanation={`The ground here slopes ${formatDegrees(slopeDeg)}. The gauge shows that slope now, and will read zero on level ground.`}
+          />
+          <PillButton icon="checkmark" label="Back to gauge" onPress={returnToGauge} />
+        </>
+      }
     />
   );
 }

@@ -14,12 +14,16 @@ import {
   type ProgressListener,
 } from './levelMeasurement';
 import { saveMountYaw } from './mountYaw';
-import { estimateSlope, MAX_GROUND_SLOPE_DEG } from './twoPositionCalibration';
+import {
+  estimateSlope,
+  MAX_GROUND_SLOPE_DEG,
+  MIN_GROUND_SLOPE_DEG,
+} from './twoPositionCalibration';
 
 /** If zero moves further than this, the extremes were measured from a wrong zero and are reset. */
 const MAX_ZERO_SHIFT_DEG = 2;
 
-export type CalibrationFailure = MeasurementFailure | 'tooSteep';
+export type CalibrationFailure = MeasurementFailure | 'tooSteep' | 'unchanged';
 
 type SlopeCalibrationResult =
   { outcome: 'saved'; slopeDeg: number } | { outcome: CalibrationFailure };
@@ -92,6 +96,7 @@ export function createCalibrationController(
       if (result.outcome !== 'measured') return result;
       const { refGravity, slopeDeg } = estimateSlope(firstGravity, result.meanGravity);
       if (slopeDeg > MAX_GROUND_SLOPE_DEG) return { outcome: 'tooSteep' };
+      if (slopeDeg < MIN_GROUND_SLOPE_DEG) return { outcome: 'unchanged' };
       saveZero(refGravity);
       return { outcome: 'saved', slopeDeg };
     },

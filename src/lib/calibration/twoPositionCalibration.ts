@@ -3,8 +3,10 @@ import { computeAngleBetweenDeg, computeMeanVector } from '../../utils/vectors';
 
 /** A steeper result means that the phone moved in its mount, or that the suspension leans too far. */
 export const MAX_GROUND_SLOPE_DEG = 15;
+/** A smaller result is sensor noise, and would also come from a vehicle that was not turned. */
+export const MIN_GROUND_SLOPE_DEG = 0.25;
 
-export interface SlopeEstimate {
+interface SlopeEstimate {
   /** What the accelerometer would read with the vehicle on level ground. */
   refGravity: Vector3;
   slopeDeg: number;
