@@ -7,7 +7,7 @@ const STALL_NOTICE: Notice = {
   tone: 'error',
   title: 'No reading, no alarms',
   message:
-    'The motion sensor has stopped, so alarms cannot sound. If the reading doesn’t come back, close Sidehill and open it again.',
+    'The motion sensor has stopped, so no new alarm can sound. If the reading doesn’t come back, close Sidehill and open it again.',
 };
 
 /** Shows a notice for as long as the sensor is stalled. */
