@@ -1,14 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { useSettings } from '../../hooks/useSettings';
+import { useSmoothRotation } from '../../hooks/useSmoothRotation';
 import type { AlarmLevel } from '../../lib/alarms/alarmState';
 import { DIAL_VIEW_BOX } from '../../lib/gauge/dialGeometry';
 import { PLAIN_GAUGE_PALETTE, type GaugePalette } from '../../lib/gauge/gaugePalette';
@@ -20,8 +16,6 @@ import { DialFace } from './DialFace';
 const GROUND_RADIUS = 66;
 const POINTERS_PATH = 'M90 0l-11-5.5v11zM-90 0l11-5.5v11z';
 const NO_READING_OPACITY = 0.2;
-/** Each turn lasts until the next reading arrives, so the motion is continuous. */
-const TURN_TIMING = { duration: TILT_STEP_MS, easing: Easing.linear };
 
 /** In dial units, of which the dial is 200 wide. */
 const VEHICLE_PLACEMENTS = {
@@ -49,13 +43,10 @@ export function TiltDial({
   children,
 }: TiltDialProps): ReactElement {
   const clockwiseSign = useSettings(({ driverSide }) => getClockwiseSign(axis, driverSide));
+  const rotationDeg = useSmoothRotation(angleDeg, TILT_STEP_MS);
   const turnStyle = useAnimatedStyle(() => ({
     opacity: angleDeg.get() === null ? NO_READING_OPACITY : 1,
-    transform: [
-      {
-        rotate: withTiming(`${(clockwiseSign * (angleDeg.get() ?? 0)).toFixed(2)}deg`, TURN_TIMING),
-      },
-    ],
+    transform: [{ rotate: `${(clockwiseSign * rotationDeg.get()).toFixed(2)}deg` }],
   }));
 
   const { view, width, groundY } = VEHICLE_PLACEMENTS[axis];
