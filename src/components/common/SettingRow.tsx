@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
 });

@@ -8,7 +8,6 @@ import { AppText } from './AppText';
 import { RowLabel } from './RowLabel';
 
 const THUMB_SIZE = 24;
-/** The native sliders report 32-bit floats, such as 0.30000001 for 0.3. */
 const VALUE_DECIMAL_COUNT = 4;
 
 interface SliderRowProps {
@@ -36,23 +35,28 @@ export function SliderRow({
 }: SliderRowProps): ReactElement {
   // A new `value` prop during a drag would move the native thumb back to an earlier position.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+  const toStepIndex = (sliderValue: number): number => Math.round((sliderValue - min) / step);
   return (
     <View style={disabled && styles.disabled}>
       <View style={styles.header}>
         <RowLabel label={label} hint={hint} />
-        <AppText variant="numberSmall">{valueText}</AppText>
+        <AppText variant="numberSmall" style={styles.value}>
+          {valueText}
+        </AppText>
       </View>
       <Slider
         accessibilityLabel={label}
         aria-valuetext={valueText}
         disabled={disabled}
-        value={dragStartValue ?? value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
+        // The slider counts whole steps, because the native ones hold 32-bit floats.
+        value={toStepIndex(dragStartValue ?? value)}
+        maximumValue={toStepIndex(max)}
+        step={1}
         tapToSeek
         onSlidingStart={() => setDragStartValue(value)}
-        onValueChange={(nextValue) => onChange(roundToDecimals(nextValue, VALUE_DECIMAL_COUNT))}
+        onValueChange={(stepIndex) =>
+          onChange(roundToDecimals(min + stepIndex * step, VALUE_DECIMAL_COUNT))
+        }
         onSlidingComplete={() => setDragStartValue(null)}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.border}
@@ -66,6 +70,7 @@ export function SliderRow({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  value: { flexShrink: 0 },
   slider: { height: sizes.touchTarget },
   disabled: { opacity: opacities.disabled },
 });
