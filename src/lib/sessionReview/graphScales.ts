@@ -8,8 +8,8 @@ import type { PathPoint } from './svgPaths';
 
 /** The left and bottom margins hold the axis labels. */
 const MARGINS = { left: 40, top: 10, right: 8, bottom: 26 };
-/** Keeps sensor noise on level ground from filling the graph. */
-const MIN_ANGLE_LIMIT_DEG = 10;
+/** The angle axis ends at a multiple of this. Its minimum keeps noise from filling the graph. */
+const ANGLE_LIMIT_STEP_DEG = 10;
 const MIN_TIME_SPAN_MS = 2000;
 /** The cursor snaps to the steepest moment within this many points of the finger. */
 const SNAP_DISTANCE = 2;
@@ -32,14 +32,15 @@ export function createGraphScales(
   const startMs = Math.min(startedAtMs, moments.at(0)?.timeMs ?? startedAtMs);
   const endMs = Math.max(endedAtMs, moments.at(-1)?.timeMs ?? endedAtMs);
   const paddingMs = Math.max(0, MIN_TIME_SPAN_MS - (endMs - startMs)) / 2;
-  const limitDeg = moments.reduce(
+  const steepestDeg = moments.reduce(
     (maxDeg, moment) => Math.max(maxDeg, computeSteepestAngleDeg(moment)),
-    MIN_ANGLE_LIMIT_DEG,
+    ANGLE_LIMIT_STEP_DEG,
   );
+  const limitDeg = Math.ceil(steepestDeg / ANGLE_LIMIT_STEP_DEG) * ANGLE_LIMIT_STEP_DEG;
   return {
     plot,
     timeScale: scaleTime([startMs - paddingMs, endMs + paddingMs], [plot.left, plot.right]),
-    angleScale: scaleLinear([-limitDeg, limitDeg], [plot.bottom, plot.top]).nice(),
+    angleScale: scaleLinear([-limitDeg, limitDeg], [plot.bottom, plot.top]),
   };
 }
 

@@ -3,7 +3,8 @@ import { formatGrade, formatNumber } from '../../utils/formatters';
 import type { AngleUnit } from '../../utils/units';
 import type { GraphScales } from './graphScales';
 
-const ANGLE_TICK_SPACING = 34;
+/** As fractions of the largest angle on the axis. */
+const ANGLE_TICK_FRACTIONS = [-1, -0.5, 0, 0.5, 1];
 /** The width of the widest time label, `hh:mm:ss`, with a margin. */
 const TIME_LABEL_WIDTH = 56;
 /** A centred label nearer than this to the plot's right edge would be clipped. */
@@ -15,8 +16,9 @@ export interface GraphTick {
   label: string;
 }
 
-export function computeAngleTicks({ plot, angleScale }: GraphScales, unit: AngleUnit): GraphTick[] {
-  return angleScale.ticks((plot.bottom - plot.top) / ANGLE_TICK_SPACING).map((angleDeg) => ({
+export function computeAngleTicks({ angleScale }: GraphScales, unit: AngleUnit): GraphTick[] {
+  const limitDeg = Math.max(...angleScale.domain());
+  return ANGLE_TICK_FRACTIONS.map((fraction) => fraction * limitDeg).map((angleDeg) => ({
     coordinate: angleScale(angleDeg),
     label: unit === 'deg' ? `${formatNumber(angleDeg)}°` : formatGrade(angleDeg),
   }));

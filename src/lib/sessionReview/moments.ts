@@ -38,8 +38,13 @@ function findBestMoment(
   computeScore: (moment: Moment) => number,
 ): Moment | undefined {
   let bestMoment: Moment | undefined;
+  let bestScore = -Infinity;
   for (const moment of moments) {
-    if (!bestMoment || computeScore(moment) > computeScore(bestMoment)) bestMoment = moment;
+    const score = computeScore(moment);
+    if (score > bestScore) {
+      bestMoment = moment;
+      bestScore = score;
+    }
   }
   return bestMoment;
 }

@@ -15,13 +15,8 @@ function enableAllAlarms(settings: AlarmSettings): AlarmSettings {
   return { ...settings, rollEnabled: true, pitchEnabled: true, axes };
 }
 
-function computeHighestLevel(settings: AlarmSettings, points: readonly TiltAngles[]): AlarmLevel {
-  const levels = points.flatMap(({ rollDeg, pitchDeg }) => [
-    computeAlarmLevel(settings, 'roll', rollDeg),
-    computeAlarmLevel(settings, 'pitch', pitchDeg),
-  ]);
-  if (levels.includes('danger')) return 'danger';
-  return levels.includes('warning') ? 'warning' : 'ok';
+function getHigherLevel(first: AlarmLevel, second: AlarmLevel): AlarmLevel {
+  return first === 'danger' || second === 'ok' ? first : second;
 }
 
 /**
@@ -34,14 +29,20 @@ export function splitSegmentByLevel<Point extends TiltAngles>(
 ): RouteSection<Point>[] {
   const settings = enableAllAlarms(alarmSettings);
   const sections: RouteSection<Point>[] = [];
-  for (const [index, point] of segment.entries()) {
-    // The first point starts the first line, unless it is the only point.
-    if (index === 0 && segment.length > 1) continue;
-    const points = segment.slice(Math.max(0, index - 1), index + 1);
-    const level = computeHighestLevel(settings, points);
-    const section = sections.at(-1);
-    if (section?.level === level) section.points.push(point);
-    else sections.push({ level, points });
+  let previous: { point: Point; level: AlarmLevel } | undefined;
+  for (const point of segment) {
+    const level = getHigherLevel(
+      computeAlarmLevel(settings, 'roll', point.rollDeg),
+      computeAlarmLevel(settings, 'pitch', point.pitchDeg),
+    );
+    if (segment.length === 1) return [{ level, points: [point] }];
+    if (previous) {
+      const lineLevel = getHigherLevel(previous.level, level);
+      const section = sections.at(-1);
+      if (section?.level === lineLevel) section.points.push(point);
+      else sections.push({ level: lineLevel, points: [previous.point, point] });
+    }
+    previous = { point, level };
   }
   return sections;
 }

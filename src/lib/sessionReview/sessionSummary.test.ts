@@ -1,4 +1,4 @@
-import { computeLogTotals, computeMaxMagnitudeDeg } from './sessionSummary';
+import { compareEpisodeSeverity, computeLogTotals, computeMaxMagnitudeDeg } from './sessionSummary';
 
 describe('computeMaxMagnitudeDeg', () => {
   const extremes = { maxRollDeg: 12, minRollDeg: -31, maxPitchDeg: null, minPitchDeg: null };
@@ -28,5 +28,19 @@ describe('computeLogTotals', () => {
 
   it('has no distance if no session has one', () => {
     expect(computeLogTotals([createSession(null)]).distanceM).toBeNull();
+  });
+});
+
+describe('compareEpisodeSeverity', () => {
+  it('orders by level, then by the magnitude of the peak on its own axis', () => {
+    const danger = { level: 'danger', axis: 'roll', rollDeg: 26, pitchDeg: 0 } as const;
+    const largeWarning = { level: 'warning', axis: 'pitch', rollDeg: 0, pitchDeg: -28 } as const;
+    const smallWarning = { level: 'warning', axis: 'roll', rollDeg: 21, pitchDeg: 29 } as const;
+
+    expect([smallWarning, largeWarning, danger].sort(compareEpisodeSeverity)).toEqual([
+      danger,
+      largeWarning,
+      smallWarning,
+    ]);
   });
 });

@@ -1,5 +1,5 @@
-import type { LogSession, SessionExtremes } from '../logging/logTypes';
-import type { TiltAxis } from '../tilt/tiltState';
+import type { LogEpisode, LogSession, SessionExtremes } from '../logging/logTypes';
+import { getAxisAngleDeg, type TiltAxis } from '../tilt/tiltState';
 
 type SessionSpan = Pick<LogSession, 'startedAtMs' | 'endedAtMs'>;
 
@@ -32,4 +32,14 @@ export function computeLogTotals(
     if (session.distanceM !== null) totals.distanceM = (totals.distanceM ?? 0) + session.distanceM;
   }
   return totals;
+}
+
+type EpisodePeak = Pick<LogEpisode, 'level' | 'axis' | 'rollDeg' | 'pitchDeg'>;
+
+/** Orders dangers before warnings, and within a level the larger peak first. */
+export function compareEpisodeSeverity(first: EpisodePeak, second: EpisodePeak): number {
+  if (first.level !== second.level) return first.level === 'danger' ? -1 : 1;
+  return (
+    Math.abs(getAxisAngleDeg(second, second.axis)) - Math.abs(getAxisAngleDeg(first, first.axis))
+  );
 }

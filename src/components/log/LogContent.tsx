@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { LIST_WINDOW_SIZE } from '../../constants/lists';
+import { spacing } from '../../constants/theme';
+import { useBackupActions } from '../../hooks/useBackupActions';
+import type { LogJob } from '../../hooks/useLogJob';
+import type { SessionListItem } from '../../lib/logging/logTypes';
+import { EmptyPanel } from '../common/EmptyPanel';
+import { BackupPanel } from './BackupPanel';
+import { SessionRow } from './SessionRow';
+
+const MIN_TWO_COLUMN_WIDTH = 760;
+
+interface LogContentProps {
+  sessions: readonly SessionListItem[];
+  job: LogJob;
+}
+
+/** The session list. The backup panel is above or beside it, so a long list cannot bury it. */
+export function LogContent({ sessions, job }: LogContentProps): ReactElement {
+  const backupActions = useBackupActions(job);
+  const hasSideColumn = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
+  const backupPanel = <BackupPanel sessions={sessions} job={job} actions={backupActions} />;
+  const inlinePanel = hasSideColumn ? null : backupPanel;
+  const isEmpty = sessions.length === 0;
+
+  // Erasing starts from the header at any scroll offset, and the panel reports its progress.
+  const listRef = useRef<FlatList<SessionListItem>>(null);
+  const isEraseReported = job.state.status !== 'idle' && job.state.kind === 'erase';
+  useEffect(() => {
+    if (isEraseReported) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isEraseReported]);
+
+  return (
+    <View style={styles.columns}>
+      <FlatList
+        ref={listRef}
+        data={sessions}
+        windowSize={LIST_WINDOW_SIZE}
+        renderItem={({ item }) => <SessionRow session={item} />}
+        ListHeaderComponent={isEmpty ? null : inlinePanel}
+        ListFooterComponent={isEmpty ? inlinePanel : null}
+        ListEmptyComponent={EmptyLog}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+      {hasSideColumn && (
+        <ScrollView style={styles.sideColumn} contentContainerStyle={styles.content}>
+          {backupPanel}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+function EmptyLog(): ReactElement {
+  return (
+    <EmptyPanel
+      icon="pulse-outline"
+      title="No logs yet — tap record on the gauge."
+      message="Each session keeps your roll, pitch and route, ready to review and export."
+      action={{ label: 'Go to the gauge', onPress: () => router.navigate('/') }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  list: { flex: 1 },
+  sideColumn: { flexGrow: 0, width: '44%' },
+  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+});
