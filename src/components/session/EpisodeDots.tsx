@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { ALARM_LEVEL_STYLES } from '../../constants/alarmLevelStyles';
+import type { LogEpisode } from '../../lib/logging/logTypes';
+import { createDotsPath, type PathPoint } from '../../lib/sessionReview/svgPaths';
+
+const DRAW_ORDER = ['warning', 'danger'] as const;
+const DOT_RADIUS = 3;
+
+interface EpisodeDotsProps<Episode> {
+  episodes: readonly Episode[];
+  computeCenter: (episode: Episode) => PathPoint;
+}
+
+/** Marks each episode's peak, which can lie between samples and so off the drawn line. */
+export function EpisodeDots<Episode extends LogEpisode>({
+  episodes,
+  computeCenter,
+}: EpisodeDotsProps<Episode>): ReactElement {
+  return (
+    <G>
+      {DRAW_ORDER.map((level) => {
+        const centers = episodes.filter((episode) => episode.level === level).map(computeCenter);
+        return (
+          <Path
+            key={level}
+            d={createDotsPath(centers, DOT_RADIUS)}
+            fill={ALARM_LEVEL_STYLES[level].color}
+          />
+        );
+      })}
+    </G>
+  );
+}

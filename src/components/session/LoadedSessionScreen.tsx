@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useLogJob } from '../../hooks/useLogJob';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useSessionTitle } from '../../hooks/useSessionTitle';
+import type { SessionDetail } from '../../lib/logging/logTypes';
+import { ScreenContainer } from '../common/ScreenContainer';
+import { JobStatus } from '../log/JobStatus';
+import { EraseSessionButton } from './EraseSessionButton';
+import { ExportButton } from './ExportButton';
+import { SessionReview } from './SessionReview';
+
+interface LoadedSessionScreenProps {
+  detail: SessionDetail;
+}
+
+export function LoadedSessionScreen({ detail }: LoadedSessionScreenProps): ReactElement {
+  const title = useSessionTitle(detail.session);
+  const eraseJob = useLogJob();
+  const [size, onLayout] = useMeasuredSize();
+  return (
+    <ScreenContainer
+      title={title}
+      isWide
+      isScrollable={false}
+      headerAction={
+        <View style={styles.actions}>
+          {detail.session.sampleCount > 0 && <ExportButton detail={detail} />}
+          <EraseSessionButton session={detail.session} job={eraseJob} />
+        </View>
+      }
+    >
+      <View testID="session-area" onLayout={onLayout} style={styles.content}>
+        <JobStatus job={eraseJob} />
+        {size && <SessionReview detail={detail} size={size} />}
+      </View>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the last icon, not its touch target, with the gutter.
+  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  content: { flex: 1, gap: spacing.md },
+});

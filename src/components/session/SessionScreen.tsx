@@ -1,0 +1,42 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+
+import { useAppRuntime } from '../../hooks/useAppRuntime';
+import { useLogQuery } from '../../hooks/useLogQuery';
+import { EmptyPanel } from '../common/EmptyPanel';
+import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
+import { ScreenContainer } from '../common/ScreenContainer';
+import { LogErrorPanel } from '../log/LogErrorPanel';
+import { LoadedSessionScreen } from './LoadedSessionScreen';
+
+const PLACEHOLDER_HEIGHTS = [76, 250, 230, 140];
+
+export function SessionScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { getSessionDetail } = useAppRuntime().controllers.logging;
+  const loadDetail = useCallback(() => getSessionDetail(id), [getSessionDetail, id]);
+  const [query, retryQuery] = useLogQuery(loadDetail, id);
+
+  if (query.status === 'loaded' && query.data !== null) {
+    return <LoadedSessionScreen key={query.data.session.id} detail={query.data} />;
+  }
+  return (
+    <ScreenContainer title="Session" isWide>
+      {query.status === 'loading' && (
+        <LoadingPlaceholder
+          accessibilityLabel="Loading the session"
+          blockHeights={PLACEHOLDER_HEIGHTS}
+        />
+      )}
+      {query.status === 'failed' && <LogErrorPanel onRetry={retryQuery} />}
+      {query.status === 'loaded' && (
+        <EmptyPanel
+          icon="trail-sign-outline"
+          title="This session is not on this phone"
+          message="It may have been erased. If you have a backup, restore it from the log."
+          action={{ label: 'Go to the log', onPress: () => router.dismissTo('/log') }}
+        />
+      )}
+    </ScreenContainer>
+  );
+}
