@@ -1,0 +1,1 @@
+export { LoggingSettingsScreen as default } from '../../src/components/settings/LoggingSettingsScreen';
