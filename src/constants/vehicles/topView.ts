@@ -9,7 +9,8 @@ import {
 import type { VehicleDrawing } from '../../lib/vehicles/vehicleTypes';
 import { drawFill, drawGlass, drawPanel, drawStroke } from './parts/bodywork';
 import { drawMirrors } from './parts/gear';
-import { drawRearTires, type Wheel } from './parts/wheels';
+import { drawTirePair } from './parts/treads';
+import type { Wheel } from './parts/wheels';
 
 const WHEEL: Wheel = { radius: 46, rim: 'modular' };
 const LENGTH = 440;
@@ -36,8 +37,8 @@ export const TOP_VIEW_WHEEL_POSITIONS = {
 /** Draws a generic 4x4 from above, nose up. */
 export function drawTopView(): VehicleDrawing {
   return {
-    rearTires: drawRearTires(WHEEL, { ...TIRE, bottom: REAR_AXLE_Y - WHEEL.radius }),
-    frontTires: drawRearTires(WHEEL, { ...TIRE, bottom: FRONT_AXLE_Y - WHEEL.radius }),
+    rearTires: drawTirePair(WHEEL, { ...TIRE, bottom: REAR_AXLE_Y - WHEEL.radius }),
+    frontTires: drawTirePair(WHEEL, { ...TIRE, bottom: FRONT_AXLE_Y - WHEEL.radius }),
     bumpers: drawPanel(
       'steel',
       createRect(-88, 22, 176, 18, 6),

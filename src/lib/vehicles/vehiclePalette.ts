@@ -1,51 +1,62 @@
-import { colord } from 'colord';
+import { colord, extend, type Colord } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+
+import { colors } from '../../constants/theme';
+
+extend([a11yPlugin]);
 
 const FIXED_COLORS = {
   shadow: '#121617',
   tire: '#23282A',
-  trim: '#333A3C',
-  steel: '#596163',
-  tube: '#7C8584',
+  trim: '#373F41',
+  steel: '#5E6769',
+  tube: '#848D8C',
   alloy: '#C5CBC9',
   ivory: '#EDEAE0',
   canvas: '#C8B48C',
   bronze: '#8F7446',
   olive: '#66744A',
-  glass: '#1C2B32',
-  reflection: '#364850',
   redLamp: '#D2362B',
   amberLamp: '#F5A02E',
   clearLamp: '#FFF3CF',
 };
 
-type BodyPaint = 'body' | 'bodyHighlight' | 'bodyShade' | 'bodyEdge';
-export type Paint = BodyPaint | keyof typeof FIXED_COLORS;
+/** Glass is dark in a light body and lighter in a dark one, so that windows always show. */
+const DARK_GLASS = { glass: '#1C2B32', reflection: '#364850' };
+const LIGHT_GLASS = { glass: '#45616E', reflection: '#64808C' };
 
-/** Below this brightness (0 to 1), a darker outline would be invisible on a dark dial. */
-const DARK_BODY_BRIGHTNESS = 0.26;
-const DARK_BODY_EDGE = { maxSaturation: 30, lightness: 50 };
+type BodyPaint = 'body' | 'bodyHighlight' | 'bodyShade' | 'bodyEdge' | 'decal';
+export type Paint = BodyPaint | keyof typeof FIXED_COLORS | keyof typeof DARK_GLASS;
 
-/** Returns a colour that outlines `bodyColor` on both a near-black and a near-white dial. */
-function computeEdgeColor(bodyColor: string): string {
-  const body = colord(bodyColor);
+/** The least HSV value (0 to 100) of a body. Pure black would be invisible on a dark dial. */
+const MIN_BODY_VALUE = 17;
+/** WCAG's minimum contrast for graphics. */
+const MIN_CONTRAST = 3;
+
+/** Thresholds of the body's brightness, from 0 to 1. */
+const LIGHT_GLASS_MAX_BRIGHTNESS = 0.24;
+const LIGHT_DECAL_MAX_BRIGHTNESS = 0.68;
+
+/** Returns an outline that is darker than `body`, or lighter if `body` is faint on a dark dial. */
+function computeEdgeColor(body: Colord): Colord {
   const { h, s, l } = body.toHsl();
-  return body.brightness() < DARK_BODY_BRIGHTNESS
-    ? colord({
-        h,
-        s: Math.min(s, DARK_BODY_EDGE.maxSaturation),
-        l: DARK_BODY_EDGE.lightness,
-      }).toHex()
-    : colord({ h, s: s * 0.7, l: l * 0.52 }).toHex();
+  return body.contrast(colors.canvas) < MIN_CONTRAST
+    ? colord({ h, s: s * 0.4, l: 58 })
+    : colord({ h, s: s * 0.6, l: Math.min(l * 0.48, 32) });
 }
 
 export function createVehiclePalette(bodyColor: string): Record<Paint, string> {
-  const body = colord(bodyColor);
-  const { h, s, v } = body.toHsv();
+  const chosenColor = colord(bodyColor);
+  const { h, s, v } = chosenColor.toHsv();
+  const body = v < MIN_BODY_VALUE ? colord({ h, s, v: MIN_BODY_VALUE }) : chosenColor;
+  const brightness = body.brightness();
   return {
     ...FIXED_COLORS,
-    body: bodyColor,
+    ...(brightness < LIGHT_GLASS_MAX_BRIGHTNESS ? LIGHT_GLASS : DARK_GLASS),
+    body: body.toHex(),
     bodyHighlight: body.lighten(0.11).toHex(),
-    bodyShade: colord({ h, s, v: v * 0.82 }).toHex(),
-    bodyEdge: computeEdgeColor(bodyColor),
+    bodyShade: colord({ h, s, v: body.toHsv().v * 0.82 }).toHex(),
+    bodyEdge: computeEdgeColor(body).toHex(),
+    decal: brightness < LIGHT_DECAL_MAX_BRIGHTNESS ? FIXED_COLORS.ivory : FIXED_COLORS.steel,
   };
 }

@@ -18,7 +18,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawMirrors, drawNumberPlate, drawRoofBasket } from '../parts/gear';
-import { drawFlatSpare, drawRearTires, drawWheels, type Wheel } from '../parts/wheels';
+import { drawFlatSpare, drawTirePair } from '../parts/treads';
+import { drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 45, rim: 'blackSteel' };
 const SHADING = { shoulderY: 126, sillY: 88 };
@@ -44,6 +45,7 @@ export const compactWagon: Vehicle = {
         '204,136r3 204,176r3 254,176r5 290,136r2',
       ),
     ),
+    windscreen: drawGlass(createPolygons('262,180 266,177 304,136 298,136')),
     seams: drawSeams(
       createLines(
         '128,181 128,108',
@@ -74,7 +76,7 @@ export const compactWagon: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 68),
-    tires: drawRearTires(WHEEL, { outerX: 104, width: 38 }),
+    tires: drawTirePair(WHEEL, { outerX: 104, width: 38 }),
     spareWheel: drawFlatSpare(WHEEL, { x: 0, y: 198 }),
     roofBasket: drawRoofBasket({ left: -62, right: 62, roofY: 185, legCount: 2 }),
     mirrors: drawMirrors(82, 132, { width: 21, height: 15 }),

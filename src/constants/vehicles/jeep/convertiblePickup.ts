@@ -20,7 +20,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawMirrors, drawNumberPlate } from '../parts/gear';
-import { drawRearTires, drawWheels, type Wheel } from '../parts/wheels';
+import { drawTirePair } from '../parts/treads';
+import { drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 49, rim: 'fiveSpoke' };
 const SHADING = { shoulderY: 141, sillY: 84 };
@@ -34,7 +35,7 @@ export const convertiblePickup: Vehicle = {
     sportBar: drawMolding(
       'trim',
       9,
-      createLines('78,146 134,200r12 166,200r6 166,146', '112,146 150,198'),
+      createLines('84,146 134,200r12 166,200r6 166,146', '116,146 150,198'),
     ),
     bed: drawBody(SHADING, createPolygons('14,84r4 14,148r5 174,148 174,66 144,110 70,110 46,80')),
     headlamp: drawPanel('clearLamp', createRect(465, 116, 10, 20, 4)),
@@ -81,11 +82,11 @@ export const convertiblePickup: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 70),
-    tires: drawRearTires(WHEEL, { outerX: 107, width: 40 }),
+    tires: drawTirePair(WHEEL, { outerX: 107, width: 40 }),
     mirrors: drawMirrors(84, 150),
     softTop: drawPanel('trim', createSymmetricPolygon('73,212r12 82,146')),
-    window: drawGlass(createSymmetricPolygon('52,197r7 55,160r5')),
-    sportBar: drawMolding('steel', 8, createLines('-76,146 -66,204r16 66,204r16 76,146')),
+    window: drawGlass(createSymmetricPolygon('60,199r7 65,158r5')),
+    slidingPane: drawStroke('tube', 2.4, createRect(-19, 162, 38, 33, 4)),
     flares: drawPanel('trim', createSymmetricPolygon('102,118r8 109,92r2')),
     bed: drawBody(SHADING, createSymmetricPolygon('86,149r5 86,80')),
     tailgate: drawSeams(

@@ -21,13 +21,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawMirrors, drawRoofRack } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 49, rim: 'modular' };
 const SHADING = { shoulderY: 141, sillY: 84 };
@@ -84,7 +79,7 @@ export const fourDoorHardtop: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 70),
-    tires: drawRearTires(WHEEL, { outerX: 108, width: 41 }),
+    tires: drawTirePair(WHEEL, { outerX: 108, width: 41 }),
     roofRack: drawRoofRack({ left: -72, right: 72, roofY: 212, legCount: 2 }),
     mirrors: drawMirrors(85, 148),
     flares: drawPanel('trim', createSymmetricPolygon('102,118r8 110,92r2')),

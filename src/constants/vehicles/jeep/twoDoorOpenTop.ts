@@ -19,13 +19,8 @@ import {
 import { drawSeatBacks, drawSeatProfile, drawSteeringWheel } from '../parts/cabin';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawMirrors, drawNumberPlate } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 50, rim: 'beadlock' };
 const SHADING = { shoulderY: 136, sillY: 82 };
@@ -37,6 +32,7 @@ export const twoDoorOpenTop: Vehicle = {
   drawSide: () => ({
     frame: drawFrameRail(40, 384, 62),
     spareWheel: drawSpareTread(WHEEL, { x: 15, y: 132 }),
+    interior: drawPanel('shadow', createRect(150, 84, 100, 20)),
     seat: drawSeatProfile(168, 98),
     steeringWheel: drawSteeringWheel(228, 150),
     rollCage: drawMolding('trim', 9, createLines('44,138 66,208r22 240,208', '138,138 142,206')),
@@ -57,7 +53,7 @@ export const twoDoorOpenTop: Vehicle = {
     ),
     mirror: drawPanel('trim', createRect(250, 156, 11, 21, 4)),
     tailLamp: drawPanel('redLamp', createRect(27, 110, 10, 20, 3)),
-    bumperHoop: drawStroke('tube', 6, createLines('398,86 416,122r5 408,126')),
+    bumperHoop: drawStroke('tube', 5, createLines('404,84 420,126r8 398,92')),
     winch: drawPanel('trim', createRect(380, 90, 22, 15, 6)),
     bumpers: drawPanel('steel', createRect(20, 68, 28, 15, 4), createRect(372, 74, 36, 16, 4)),
     rockSlider: drawStroke('tube', 6, createLines('170,59 258,59')),
@@ -65,7 +61,7 @@ export const twoDoorOpenTop: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 70),
-    tires: drawRearTires(WHEEL, { outerX: 110, width: 44 }),
+    tires: drawTirePair(WHEEL, { outerX: 110, width: 44 }),
     mirrors: drawMirrors(78, 152),
     windscreen: drawMolding('body', 7, createLines('-68,140 -62,197r8 62,197r8 68,140')),
     seats: drawSeatBacks(38, 98),

@@ -18,15 +18,10 @@ import {
   drawWheelArches,
 } from '../parts/bodywork';
 import { drawSteeringWheel } from '../parts/cabin';
-import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
+import { drawSolidAxle } from '../parts/chassis';
 import { drawJerryCan } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 39, rim: 'paintedSteel' };
 const SHADING = { shoulderY: 102, sillY: 60 };
@@ -36,10 +31,10 @@ export const vintageFlatFender: Vehicle = {
   group: 'makerA',
   label: 'Vintage flat-fender',
   drawSide: () => ({
-    frame: drawFrameRail(30, 312, 44),
+    frame: drawPanel('shadow', createPolygons('24,60 30,46 306,50 306,90 140,66')),
     spareWheel: drawSpareTread(WHEEL, { x: 13, y: 98 }),
     seats: drawPanel(
-      'canvas',
+      'olive',
       createPolygons('142,76r4 128,130r6 141,133r6 153,92r4 186,94r6 186,76'),
       createRect(36, 98, 13, 28, 6),
     ),
@@ -60,7 +55,7 @@ export const vintageFlatFender: Vehicle = {
       6,
       createLines('32,56 44,90r24 106,90r24 122,52', '224,52 248,88r6 314,88r6 324,82'),
     ),
-    shovelHandle: drawStroke('canvas', 4, createLines('136,63 198,63', '136,58 136,68')),
+    shovelHandle: drawMolding('canvas', 4, createLines('138,63 198,63', '138,58 138,68')),
     shovelBlade: drawPanel('steel', createPolygons('194,55r2 194,72r2 212,72r8 222,63r3 212,55r8')),
     reflector: drawPanel('redLamp', createCircle(35, 92, 4.5)),
     bumpers: drawPanel(
@@ -73,18 +68,18 @@ export const vintageFlatFender: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 58),
-    tires: drawRearTires(WHEEL, { outerX: 82, width: 26 }),
-    mirrorArm: drawStroke('tube', 3, createLines('-68,112 -84,132')),
-    mirror: drawPanel('trim', createCircle(-84, 137, 8)),
+    tires: drawTirePair(WHEEL, { outerX: 82, width: 26 }),
+    mirrorArms: drawStroke('tube', 3, createPair(createLines('68,112 81,132'))),
+    mirrors: drawPanel('trim', createPair(createCircle(82, 137, 8))),
     windscreenFrame: drawPanel('bodyShade', createRect(-68, 102, 136, 74, 7)),
     windscreen: drawGlass(createPair(createRect(3, 134, 58, 35, 4))),
     steeringWheel: drawStroke('tube', 4, createCircle(-34, 124, 19)),
-    seats: drawPanel('canvas', createPair(createRect(12, 98, 44, 30, 9))),
+    seats: drawPanel('olive', createPair(createRect(12, 98, 44, 30, 9))),
     body: drawBody(SHADING, createSymmetricPolygon('72,106r5 72,54')),
     tailLamps: drawPanel('redLamp', createPair(createCircle(61, 68, 5.5))),
     crossMember: drawPanel('trim', createRect(-60, 46, 120, 10, 2)),
     bumperettes: drawPanel('steel', createPair(createRect(28, 43, 28, 14, 5))),
-    jerryCan: drawJerryCan(-54, 64),
+    jerryCan: drawJerryCan(-53, 59),
     spareWheel: drawSpareWheel(WHEEL, { x: 18, y: 94 }),
   }),
 };

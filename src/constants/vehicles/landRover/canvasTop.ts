@@ -21,7 +21,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawCargo, drawMirrors } from '../parts/gear';
-import { drawFlatSpare, drawRearTires, drawWheels, type Wheel } from '../parts/wheels';
+import { drawFlatSpare, drawTirePair } from '../parts/treads';
+import { drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 42, rim: 'whiteSteel' };
 const SHADING = { shoulderY: 120, sillY: 70 };
@@ -70,7 +71,7 @@ export const canvasTop: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 60),
-    tires: drawRearTires(WHEEL, { outerX: 88, width: 30 }),
+    tires: drawTirePair(WHEEL, { outerX: 88, width: 30 }),
     mirrors: drawMirrors(82, 136, { width: 14, height: 15 }),
     body: drawBody(SHADING, createSymmetricPolygon('80,128 84,116r6 84,62')),
     canvas: drawPanel('canvas', createSymmetricPolygon('30,206r30 73,202r18 81,126')),

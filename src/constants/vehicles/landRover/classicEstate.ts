@@ -16,8 +16,9 @@ import {
   drawWheelArches,
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
-import { drawMirrors, drawNumberPlate, drawSpotlight } from '../parts/gear';
-import { drawRearTires, drawWheels, type Wheel } from '../parts/wheels';
+import { drawMirrors, drawNumberPlate } from '../parts/gear';
+import { drawTirePair } from '../parts/treads';
+import { drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 43, rim: 'threeSpoke' };
 const SHADING = { shoulderY: 120, sillY: 82 };
@@ -63,13 +64,12 @@ export const classicEstate: Vehicle = {
     mirror: drawPanel('trim', createRect(290, 130, 17, 15, 4)),
     tailLamp: drawPanel('redLamp', createPolygons('16,92 13,112 14,118 27,118r2 27,92r2')),
     indicator: drawPanel('amberLamp', createRect(425, 97, 11, 21, 2)),
-    spotlight: drawSpotlight(448, 96),
     bumpers: drawPanel('alloy', createRect(6, 68, 48, 11, 4), createRect(426, 72, 26, 11, 4)),
     wheels: drawWheels(WHEEL, 115, 371),
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 64),
-    tires: drawRearTires(WHEEL, { outerX: 95, width: 33 }),
+    tires: drawTirePair(WHEEL, { outerX: 95, width: 33 }),
     mirrors: drawMirrors(83, 130, { width: 20, height: 15 }),
     pillars: drawPanel('trim', createSymmetricPolygon('72,184 85,128')),
     body: drawBody(SHADING, createSymmetricPolygon('87,129r4 91,110r10 88,70')),

@@ -19,13 +19,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawIndependentAxle } from '../parts/chassis';
 import { drawMirrors } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 47, rim: 'fiveSpoke' };
 const SHADING = { shoulderY: 141, sillY: 88 };
@@ -38,7 +33,7 @@ export const modernShortWheelbase: Vehicle = {
     frame: drawFrameRail(44, 400, 52),
     spareWheel: drawSpareTread(WHEEL, { x: 15, y: 124 }),
     roofRail: drawMolding('trim', 5, createLines('62,204 68,213r5 226,212r8 238,203')),
-    pillars: drawPanel('shadow', createPolygons('32,144 40,196 266,194 304,146')),
+    pillars: drawPanel('trim', createPolygons('32,144 40,196 266,194 304,146')),
     body: drawBody(
       SHADING,
       createPolygons(
@@ -74,13 +69,13 @@ export const modernShortWheelbase: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawIndependentAxle(WHEEL, 70),
-    tires: drawRearTires(WHEEL, { outerX: 104, width: 37 }),
+    tires: drawTirePair(WHEEL, { outerX: 104, width: 37 }),
     roofRails: drawPanel('trim', createPair(createRect(54, 203, 8, 10, 3))),
     mirrors: drawMirrors(85, 147, { width: 21, height: 18 }),
     haunches: drawPanel('bodyShade', createSymmetricPolygon('101,122r20 103,76')),
     body: drawBody(SHADING, createSymmetricPolygon('75,196 83,148 93,138r10 93,76')),
     glassSurround: drawPanel(
-      'shadow',
+      'tire',
       createSymmetricPolygon('75,194 83,147'),
       createPair(createRect(60, 90, 20, 57, 2)),
     ),

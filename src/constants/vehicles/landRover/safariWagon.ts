@@ -20,14 +20,16 @@ import {
   drawWheelArches,
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
-import { drawCargo, drawLadder, drawMirrors, drawRoofBasket, drawSpotlight } from '../parts/gear';
 import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+  drawCargo,
+  drawLadder,
+  drawMirrors,
+  drawRoofBasket,
+  drawSandLadder,
+  drawSpotlight,
+} from '../parts/gear';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 46, rim: 'blackSteel' };
 const SHADING = { shoulderY: 134, sillY: 76 };
@@ -57,7 +59,7 @@ export const safariWagon: Vehicle = {
       createRect(156, 146, 66, 45, 4),
       createPolygons('238,146r4 238,191r4 298,191r4 312,146r3'),
     ),
-    windowBar: drawStroke('tube', 2, createLines('90,149 90,189')),
+    sandLadder: drawSandLadder(42, 157, 96),
     seams: drawSeams(
       createLines(
         '146,198 146,108',
@@ -74,16 +76,18 @@ export const safariWagon: Vehicle = {
       createLines('60,72 80,106r12 154,106r12 176,64', '330,64 352,106r12 424,106r12 441,78'),
     ),
     snorkel: drawMolding('trim', 7, createLines('346,122 334,124r6 331,148r6 312,208')),
+    snorkelCap: drawPanel('trim', createRect(304, 206, 17, 8, 3)),
     mirror: drawPanel('trim', createRect(302, 146, 11, 22, 4)),
     tailLamp: drawPanel('redLamp', createRect(27, 88, 8, 11, 3)),
     headlamp: drawPanel('clearLamp', createRect(438, 108, 8, 20, 4)),
+    bullBar: drawStroke('tube', 5, createLines('456,80 456,136r8 446,142')),
     bumpers: drawPanel('steel', createRect(22, 62, 22, 13, 2), createRect(438, 68, 26, 14, 2)),
     sideStep: drawStroke('tube', 6, createLines('188,54 318,54')),
     wheels: drawWheels(WHEEL, 117, 387),
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 66),
-    tires: drawRearTires(WHEEL, { outerX: 101, width: 37 }),
+    tires: drawTirePair(WHEEL, { outerX: 101, width: 37 }),
     storageCase: drawCargo('alloy', { left: -16, right: 54, bottom: 228, top: 250 }),
     roofBasket: drawRoofBasket({ left: -72, right: 72, roofY: 215, legCount: 2 }),
     mirrors: drawMirrors(84, 146, { width: 16, height: 25 }),

@@ -19,13 +19,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawMirrors, drawNumberPlate } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 45, rim: 'fiveSpoke' };
 const SHADING = { shoulderY: 128, sillY: 86 };
@@ -52,6 +47,7 @@ export const steppedRoofWagon: Vehicle = {
         '236,138 236,185 290,184r8 326,138r2',
       ),
     ),
+    windscreen: drawGlass(createPolygons('299,187r2 303,185 341,139 334,139r2')),
     centerPillar: drawFill('trim', createRect(226, 137, 10, 49)),
     seams: drawSeams(
       createLines(
@@ -82,11 +78,10 @@ export const steppedRoofWagon: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 66),
-    tires: drawRearTires(WHEEL, { outerX: 101, width: 36 }),
+    tires: drawTirePair(WHEEL, { outerX: 101, width: 36 }),
     mirrors: drawMirrors(86, 136, { width: 20, height: 18 }),
     flares: drawPanel('trim', createSymmetricPolygon('96,106r10 100,80r2')),
     body: drawBody(SHADING, createSymmetricPolygon('62,217r14 76,196r10 89,130r10 89,76')),
-    alpineWindows: drawFill('glass', createPair(createPolygons('62,210r2 66,210 74,197 69,197r2'))),
     window: drawGlass(createPolygons('-58,196r8 58,196r8 66,150r6 -4,150r8 -22,134r8 -68,134r6')),
     door: drawSeams(createSymmetricPolygon('62,203r10 73,134r8 71,88r4')),
     tailLamps: drawPanel(

@@ -17,14 +17,9 @@ import {
   drawWheelArches,
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
-import { drawCargo, drawLadder, drawMirrors, drawNumberPlate, drawRoofRack } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawCargo, drawMirrors, drawNumberPlate, drawRoofRack } from '../parts/gear';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 45, rim: 'blackSteel' };
 const SHADING = { shoulderY: 146, sillY: 92 };
@@ -35,6 +30,7 @@ export const camperVan: Vehicle = {
   label: 'Camper van',
   drawSide: () => ({
     frame: drawFrameRail(50, 470, 46),
+    storageBox: drawPanel('alloy', createRect(6, 106, 26, 84, 5)),
     spareWheel: drawSpareTread(WHEEL, { x: 14, y: 128 }),
     roofRack: drawRoofRack({ left: 56, right: 330, roofY: 262, legCount: 5 }),
     body: drawBody(
@@ -49,9 +45,10 @@ export const camperVan: Vehicle = {
       createRect(200, 160, 108, 56, 7),
       createPolygons('328,158r5 328,216r6 370,216r12 416,158r4 404,148r8'),
     ),
+    windscreen: drawGlass(createPolygons('377,224r2 382,221 435,157 427,157r2')),
     seams: drawSeams(
       createRect(190, 76, 127, 160, 6),
-      createLines('317,224 372,224r12 426,156r6 420,112', '440,150 470,130'),
+      createLines('317,223 370,223r8 422,157r6 418,112', '440,150 470,130'),
     ),
     doorRail: drawStroke('trim', 3.4, createLines('72,152 190,152')),
     handles: drawDoorHandles(128, 292, 326),
@@ -74,7 +71,7 @@ export const camperVan: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 70),
-    tires: drawRearTires(WHEEL, { outerX: 104, width: 35 }),
+    tires: drawTirePair(WHEEL, { outerX: 104, width: 35 }),
     roofRack: drawRoofRack({ left: -72, right: 72, roofY: 262, legCount: 2 }),
     awning: drawPanel('canvas', createRect(78, 244, 18, 16, 6)),
     mirrors: drawMirrors(96, 154, { width: 18, height: 32 }),
@@ -90,7 +87,7 @@ export const camperVan: Vehicle = {
       createRect(-16, 251, 32, 6, 3),
     ),
     reversingLamps: drawFill('clearLamp', createPair(createRect(85, 114, 10, 11))),
-    ladder: drawLadder({ left: -62, right: -32, bottom: 108, top: 268 }),
+    storageBox: drawCargo('alloy', { left: -76, right: -10, bottom: 106, top: 190 }),
     numberPlate: drawNumberPlate(-46, 85),
     bumper: drawPanel('trim', createSymmetricPolygon('100,78r5 98,56r6')),
     spareWheel: drawSpareWheel(WHEEL, { x: 41, y: 124 }),

@@ -10,7 +10,9 @@ import type { Vehicle } from '../../../lib/vehicles/vehicleTypes';
 import {
   drawBody,
   drawDoorHandles,
+  drawFill,
   drawGlass,
+  drawMolding,
   drawPanel,
   drawSeams,
   drawWheelArches,
@@ -18,19 +20,15 @@ import {
 import { drawSolidAxle } from '../parts/chassis';
 import {
   drawCargo,
-  drawLadder,
+  drawJerryCan,
   drawMirrors,
   drawNumberPlate,
   drawRoofBasket,
+  drawSandLadder,
   drawSpotlight,
 } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 54, rim: 'blackSteel' };
 const SHADING = { shoulderY: 172, sillY: 138 };
@@ -41,16 +39,21 @@ export const expeditionTruck: Vehicle = {
   label: 'Expedition truck',
   drawSide: () => ({
     frame: drawPanel('shadow', createRect(44, 72, 440, 52, 6)),
-    spareWheel: drawSpareTread(WHEEL, { x: 16, y: 186 }),
+    spareWheel: drawSpareTread(WHEEL, { x: 16, y: 220 }),
     livingBox: drawBody(
       SHADING,
       createPolygons('62,120r3 32,148r4 32,272r5 46,286r5 332,286r5 346,272r5 346,120'),
+    ),
+    mountainGraphic: drawFill(
+      'decal',
+      createPolygons('34,164 34,172 66,190 80,180 108,201 136,178 152,188 186,172 344,172 344,164'),
     ),
     boxWindowFrames: drawPanel(
       'trim',
       createRect(62, 208, 82, 46, 10),
       createRect(166, 208, 70, 46, 10),
     ),
+    edgeGuard: drawMolding('steel', 6, createLines('33,270 46,285r4 332,285r4 345,270')),
     cabRack: drawRoofBasket({ left: 362, right: 452, roofY: 246, legCount: 2 }),
     spotlight: drawSpotlight(467, 262),
     cab: drawBody(
@@ -79,14 +82,13 @@ export const expeditionTruck: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 70),
-    tires: drawRearTires(WHEEL, { outerX: 110, width: 44 }),
+    tires: drawTirePair(WHEEL, { outerX: 110, width: 44 }),
     mirrors: drawMirrors(106, 188, { width: 15, height: 38 }),
-    frame: drawPanel('shadow', createRect(-50, 84, 100, 40)),
+    frame: drawPanel('shadow', createRect(-66, 90, 132, 34)),
     mudguards: drawPanel('trim', createPair(createRect(62, 84, 50, 38, 5))),
     livingBox: drawBody(SHADING, createSymmetricPolygon('92,286r5 106,272r5 106,120r3')),
-    windowFrame: drawPanel('trim', createRect(-24, 238, 84, 34, 10)),
-    window: drawGlass(createRect(-19, 243, 74, 24, 6)),
-    ladder: drawLadder({ left: -86, right: -56, bottom: 128, top: 284 }),
+    stripe: drawFill('decal', createRect(-105, 164, 210, 8)),
+    edgeGuard: drawMolding('steel', 6, createLines('-105,270 -92,285r4 92,285r4 105,270')),
     markerLamps: drawPanel('redLamp', createPair(createRect(92, 256, 8, 12, 3))),
     bumper: drawPanel('steel', createRect(-104, 88, 208, 20, 4)),
     tailLamps: drawPanel(
@@ -94,7 +96,10 @@ export const expeditionTruck: Vehicle = {
       createPair(createCircle(76, 98, 6.5), createCircle(60, 98, 6.5)),
     ),
     indicators: drawPanel('amberLamp', createPair(createCircle(92, 98, 6.5))),
-    spareWheel: drawSpareWheel(WHEEL, { x: 18, y: 180 }),
+    sandLadder: drawSandLadder(-84, 131, 168),
+    cradle: drawMolding('steel', 6, createLines('18,208 18,182r4 94,182r4 94,208')),
+    jerryCans: [...drawJerryCan(22, 185), ...drawJerryCan(58, 185)],
+    spareWheel: drawSpareWheel(WHEEL, { x: -42, y: 226 }),
     numberPlate: drawNumberPlate(0, 91),
   }),
 };

@@ -19,7 +19,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawMirrors, drawNumberPlate } from '../parts/gear';
-import { drawRearTires, drawWheels, type Wheel } from '../parts/wheels';
+import { drawTirePair } from '../parts/treads';
+import { drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 51, rim: 'beadlock' };
 const SHADING = { shoulderY: 146, sillY: 88 };
@@ -44,6 +45,7 @@ export const fullSizePickup: Vehicle = {
         '286,158r2 286,201r2 340,201r12 386,158r3 384,146r3 352,146r5 340,158r5',
       ),
     ),
+    windscreen: drawGlass(createPolygons('352,204r2 358,202 401,163 392,163r2')),
     seams: drawSeams(
       createLines('200,206 197,72r10 388,72r8 393,156', '280,207 280,72', '404,156 506,149'),
     ),
@@ -70,7 +72,7 @@ export const fullSizePickup: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 76),
-    tires: drawRearTires(WHEEL, { outerX: 117, width: 44 }),
+    tires: drawTirePair(WHEEL, { outerX: 117, width: 44 }),
     mirrors: drawMirrors(93, 158, { width: 22, height: 29 }),
     cab: drawPanel('body', createSymmetricPolygon('77,213r16 92,154')),
     window: drawGlass(createSymmetricPolygon('67,200r8 76,164r4')),
@@ -90,7 +92,7 @@ export const fullSizePickup: Vehicle = {
       createRect(-18, 204, 36, 6, 2),
     ),
     reversingLamps: drawFill('clearLamp', createPair(createRect(81, 123, 11, 13, 2))),
-    exhausts: drawStroke('tube', 3, createPair(createCircle(58, 67, 6))),
+    exhausts: drawStroke('tube', 3, createPair(createCircle(40, 67, 5.5))),
     bumper: drawPanel('alloy', createSymmetricPolygon('104,95r5 101,73r7')),
     step: drawPanel('trim', createSymmetricPolygon('38,96 32,72'), createRect(-8, 60, 16, 12, 2)),
     numberPlate: drawNumberPlate(0, 77),

@@ -9,9 +9,10 @@ import {
 } from '../../../lib/vehicles/shapes';
 import type { Vehicle } from '../../../lib/vehicles/vehicleTypes';
 import { drawBody, drawMolding, drawPanel, drawStroke } from '../parts/bodywork';
-import { drawIndependentAxle } from '../parts/chassis';
+import { drawCoilSprings, drawIndependentAxle } from '../parts/chassis';
 import { drawCargo, drawNumberPlate } from '../parts/gear';
-import { drawRearTires, drawWheels, type Wheel } from '../parts/wheels';
+import { drawTirePair } from '../parts/treads';
+import { drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 50, rim: 'modular' };
 const SHADING = { shoulderY: 134, sillY: 104 };
@@ -22,10 +23,11 @@ export const quadBike: Vehicle = {
   label: 'Quad bike',
   drawSide: () => ({
     frame: drawPanel('shadow', createPolygons('30,116 60,56 110,42 210,42 290,62 300,116')),
-    springs: drawStroke('redLamp', 9, createLines('62,64 84,118', '256,64 242,118')),
+    springs: drawCoilSprings(createLines('66,64 88,118', '250,64 236,118')),
     exhaust: drawPanel('alloy', createPolygons('6,102r4 6,116r4 60,110 60,98')),
-    engine: drawPanel('steel', createRect(132, 54, 58, 50, 12)),
-    coolingFins: drawStroke('shadow', 2.6, repeatShape(createLines('142,68 180,68'), 4, { y: 8 })),
+    engine: drawPanel('steel', createRect(146, 78, 38, 28, 4), createRect(130, 54, 62, 30, 13)),
+    coolingFins: drawStroke('alloy', 2.2, repeatShape(createLines('143,88 187,88'), 3, { y: 6 })),
+    clutchCover: drawPanel('trim', createCircle(147, 69, 10), createCircle(175, 69, 7)),
     racks: drawStroke(
       'tube',
       5,
@@ -68,8 +70,8 @@ export const quadBike: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawIndependentAxle(WHEEL, 52),
-    springs: drawStroke('redLamp', 8, createPair(createLines('44,48 28,112'))),
-    tires: drawRearTires(WHEEL, { outerX: 96, width: 46 }),
+    springs: drawCoilSprings(createPair(createLines('42,50 36,108'))),
+    tires: drawTirePair(WHEEL, { outerX: 96, width: 46 }),
     handlebar: drawStroke(
       'tube',
       6,

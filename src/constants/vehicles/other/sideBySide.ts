@@ -16,9 +16,10 @@ import {
   drawStroke,
 } from '../parts/bodywork';
 import { drawSeatBacks, drawSeatProfile, drawSteeringWheel } from '../parts/cabin';
-import { drawIndependentAxle } from '../parts/chassis';
+import { drawCoilSprings, drawIndependentAxle } from '../parts/chassis';
 import { drawMirrors } from '../parts/gear';
-import { drawRearTires, drawWheels, type Wheel } from '../parts/wheels';
+import { drawTirePair } from '../parts/treads';
+import { drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 44, rim: 'beadlock' };
 const SHADING = { shoulderY: 118, sillY: 78 };
@@ -29,7 +30,7 @@ export const sideBySide: Vehicle = {
   label: 'Side-by-side',
   drawSide: () => ({
     engine: drawPanel('shadow', createPolygons('30,112 56,62 110,46 250,46 318,66 326,100')),
-    springs: drawStroke('redLamp', 9, createLines('52,60 76,112', '292,60 278,108')),
+    springs: drawCoilSprings(createLines('56,60 78,112', '288,60 274,108')),
     seat: drawSeatProfile(136, 78),
     steeringWheel: drawSteeringWheel(204, 128),
     rollCage: drawMolding(
@@ -38,7 +39,7 @@ export const sideBySide: Vehicle = {
       createLines('34,128 100,182r12 192,182r16 252,120', '104,120 112,182'),
     ),
     roof: drawPanel('trim', createPolygons('88,183 96,192r5 186,192r14 212,180 186,184')),
-    lightBar: drawPanel('clearLamp', createRect(206, 169, 10, 9, 3)),
+    lightBar: drawPanel('clearLamp', createRect(201, 172, 10, 8, 3)),
     tub: drawPanel('trim', createPolygons('88,110 108,42r8 232,42r8 256,104 236,118')),
     body: drawBody(
       SHADING,
@@ -47,7 +48,7 @@ export const sideBySide: Vehicle = {
       ),
     ),
     door: drawSeams(createLines('116,122 124,88r8 142,68r6 214,69r6 232,104 226,120')),
-    graphic: drawFill('ivory', createPolygons('136,98 214,98 208,90 156,86')),
+    graphic: drawFill('decal', createPolygons('136,98 214,98 208,90 156,86')),
     intake: drawFill('trim', createPolygons('66,126 102,124 108,108 94,116')),
     tailLamp: drawPanel('redLamp', createPolygons('11,123 17,130 38,124 34,118')),
     headlamp: drawPanel('clearLamp', createPolygons('298,114 326,106 331,99 306,104')),
@@ -56,9 +57,9 @@ export const sideBySide: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawIndependentAxle(WHEEL, 72),
-    springs: drawStroke('redLamp', 9, createPair(createLines('62,44 40,108'))),
-    tires: drawRearTires(WHEEL, { outerX: 104, width: 35 }),
-    mirrors: drawMirrors(68, 144, { width: 18, height: 12 }),
+    springs: drawCoilSprings(createPair(createLines('62,44 46,108'))),
+    tires: drawTirePair(WHEEL, { outerX: 104, width: 35 }),
+    mirrors: drawMirrors(65, 150, { width: 20, height: 12 }),
     seats: drawSeatBacks(30, 84),
     rollCage: drawMolding(
       'steel',

@@ -10,6 +10,7 @@ import type { Paint } from '../../../lib/vehicles/vehiclePalette';
 import type { VehiclePart } from '../../../lib/vehicles/vehicleTypes';
 
 const EDGE_WIDTH = 1.6;
+const BODY_OUTLINE_WIDTH = 2.2;
 const SHOULDER_HEIGHT = 8;
 const REFLECTION_SLOPE = 2;
 
@@ -70,7 +71,7 @@ export function drawBody({ shoulderY, sillY }: BodyShading, outline: Shape): Veh
     ...drawFill('body', outline),
     ...drawFill('bodyHighlight', shoulder),
     ...drawFill('bodyShade', clipToBand(outline, { bottom: 0, top: sillY })),
-    ...drawSeams(outline),
+    ...drawStroke('bodyEdge', BODY_OUTLINE_WIDTH, outline),
   ];
 }
 
@@ -105,7 +106,8 @@ export function drawMolding(material: Material, width: number, lines: Shape): Ve
 export function drawWheelArches(flare: Material, flareWidth: number, arches: Shape): VehiclePart {
   const wells = arches.map((arch) => ({ ...arch, isClosed: true }));
   return [
-    { shape: wells, fill: 'shadow', stroke: 'shadow', strokeWidth: 2 * EDGE_WIDTH },
+    // The stroke covers the body's outline where it crosses the bottom of a well.
+    { shape: wells, fill: 'shadow', stroke: 'shadow', strokeWidth: 3 * BODY_OUTLINE_WIDTH },
     ...drawMolding(flare, flareWidth, arches),
   ];
 }

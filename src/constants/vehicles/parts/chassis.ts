@@ -2,8 +2,10 @@ import {
   createCircle,
   createLines,
   createPair,
-  createRect,
+  createPolygons,
   createSymmetricPolygon,
+  interpolatePoint,
+  type Shape,
 } from '../../../lib/vehicles/shapes';
 import type { VehiclePart } from '../../../lib/vehicles/vehicleTypes';
 import { drawPanel, drawStroke } from './bodywork';
@@ -11,7 +13,13 @@ import type { Wheel } from './wheels';
 
 /** Draws the frame rail that shows under the body in a side view. */
 export function drawFrameRail(left: number, right: number, bottom: number): VehiclePart {
-  return drawPanel('shadow', createRect(left, bottom, right - left, 26, 10));
+  const top = bottom + 26;
+  return drawPanel(
+    'shadow',
+    createPolygons(
+      `${left},${top} ${left + 34},${bottom}r8 ${right - 34},${bottom}r8 ${right},${top}`,
+    ),
+  );
 }
 
 /** Draws a beam axle with its differential and dampers, between hubs at ±`hubX`. */
@@ -38,4 +46,20 @@ export function drawIndependentAxle({ radius }: Wheel, hubX: number): VehiclePar
     ...drawStroke('steel', 6, createPair(wishbones)),
     ...drawPanel('trim', createSymmetricPolygon(`30,${radius + 30} 21,${radius - 7}r6`)),
   ];
+}
+
+const COIL_POINT_COUNT = 15;
+const COIL_RADIUS = 6;
+
+/** Draws a coil spring around a damper along each two-point line in `dampers`. */
+export function drawCoilSprings(dampers: Shape): VehiclePart {
+  const coils = dampers.flatMap(({ points: [start, end] }) => {
+    if (!start || !end) return [];
+    const points = Array.from({ length: COIL_POINT_COUNT }, (_, index) => {
+      const { x, y } = interpolatePoint(start, end, (index + 1) / COIL_POINT_COUNT);
+      return { x: x + (index % 2 === 0 ? COIL_RADIUS : -COIL_RADIUS), y };
+    });
+    return [{ points, isClosed: false }];
+  });
+  return [...drawStroke('tube', 5, dampers), ...drawStroke('redLamp', 3, coils)];
 }

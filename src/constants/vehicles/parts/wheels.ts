@@ -1,16 +1,7 @@
-import {
-  createCircle,
-  createLines,
-  createPair,
-  createRect,
-  offsetPoint,
-  repeatShape,
-  type Point,
-  type Shape,
-} from '../../../lib/vehicles/shapes';
+import { createCircle, offsetPoint, type Point, type Shape } from '../../../lib/vehicles/shapes';
 import type { Paint } from '../../../lib/vehicles/vehiclePalette';
 import type { VehiclePart } from '../../../lib/vehicles/vehicleTypes';
-import { drawFill, drawPanel, drawStroke } from './bodywork';
+import { drawFill } from './bodywork';
 
 interface Rim {
   face: Paint;
@@ -43,25 +34,24 @@ export interface Wheel {
   rim: keyof typeof RIMS;
 }
 
-/** A point of a sector: `turn` is a fraction of the sector's angle, `reach` of the radius. */
-type SectorProfile = readonly { turn: number; reach: number }[];
+/** A point of a sector: `angle` is a fraction of the sector's angle, `distance` of the radius. */
+type SectorProfile = readonly { angle: number; distance: number }[];
 
 const TREAD_BLOCK_COUNT = 20;
 const TREAD_BLOCK_PROFILE: SectorProfile = [
-  { turn: -0.3, reach: 1 },
-  { turn: 0.3, reach: 1 },
-  { turn: 0.37, reach: 0.93 },
-  { turn: 0.63, reach: 0.93 },
+  { angle: -0.3, distance: 1 },
+  { angle: 0.3, distance: 1 },
+  { angle: 0.37, distance: 0.93 },
+  { angle: 0.63, distance: 0.93 },
 ];
 const WEDGE_PROFILE: SectorProfile = [
-  { turn: 0.4, reach: 0.42 },
-  { turn: 0.2, reach: 0.84 },
-  { turn: 0.4, reach: 0.86 },
-  { turn: 0.6, reach: 0.86 },
-  { turn: 0.8, reach: 0.84 },
-  { turn: 0.6, reach: 0.42 },
+  { angle: 0.4, distance: 0.42 },
+  { angle: 0.2, distance: 0.84 },
+  { angle: 0.4, distance: 0.86 },
+  { angle: 0.6, distance: 0.86 },
+  { angle: 0.8, distance: 0.84 },
+  { angle: 0.6, distance: 0.42 },
 ];
-const TREAD_PITCH = 13;
 
 function repeatSector(
   profile: SectorProfile,
@@ -70,8 +60,8 @@ function repeatSector(
   radius: number,
 ): Point[][] {
   return Array.from({ length: count }, (_, index) =>
-    profile.map(({ turn, reach }) =>
-      offsetPoint(center, radius * reach, (2 * Math.PI * (index + turn)) / count),
+    profile.map(({ angle, distance }) =>
+      offsetPoint(center, radius * distance, (2 * Math.PI * (index + angle)) / count),
     ),
   );
 }
@@ -81,7 +71,12 @@ function createRimOpenings({ opening, openingCount }: Rim, center: Point, radius
     const wedges = repeatSector(WEDGE_PROFILE, openingCount, center, radius);
     return wedges.map((points) => ({ points, isClosed: true }));
   }
-  const holeCenters = repeatSector([{ turn: 0, reach: 0.63 }], openingCount, center, radius).flat();
+  const holeCenters = repeatSector(
+    [{ angle: 0, distance: 0.63 }],
+    openingCount,
+    center,
+    radius,
+  ).flat();
   return holeCenters.flatMap(({ x, y }) => createCircle(x, y, radius / openingCount));
 }
 
@@ -111,60 +106,8 @@ export function drawWheels(wheel: Wheel, ...axleXValues: number[]): VehiclePart 
 }
 
 /** A spare is drawn smaller than the road wheels, so that it hides less of the body. */
-const SPARE_SCALE = 0.88;
+export const SPARE_SCALE = 0.88;
 
 export function drawSpareWheel(wheel: Wheel, center: Point): VehiclePart {
   return drawWheelFaces({ ...wheel, radius: wheel.radius * SPARE_SCALE }, [center]);
-}
-
-function createTreadGrooves(left: number, bottom: number, width: number, height: number): Shape {
-  const y = bottom + TREAD_PITCH * 0.7;
-  const grooves = createLines(
-    `${left + 1},${y} ${left + width * 0.25},${y} ${left + width * 0.45},${y + 5}`,
-    `${left + width - 1},${y + 6} ${left + width * 0.75},${y + 6} ${left + width * 0.58},${y + 1}`,
-  );
-  const rowCount = Math.round(height / TREAD_PITCH) - 1;
-  return repeatShape(grooves, rowCount, { y: (height - 2 * TREAD_PITCH) / (rowCount - 1) });
-}
-
-function drawTreads(outlines: Shape, grooves: Shape): VehiclePart {
-  return [...drawPanel('tire', outlines), ...drawStroke('steel', 2.6, grooves)];
-}
-
-/** Draws a tailgate's spare wheel from the side, where only its tread is visible. */
-export function drawSpareTread({ radius }: Wheel, center: Point): VehiclePart {
-  const width = radius * 0.6;
-  const height = 2 * radius * SPARE_SCALE;
-  const left = center.x - width / 2;
-  const bottom = center.y - height / 2;
-  return drawTreads(
-    createRect(left, bottom, width, height, 10),
-    createTreadGrooves(left, bottom, width, height),
-  );
-}
-
-/** Draws both tyres of an axle from behind. `outerX` is the right tyre's outer wall. */
-export function drawRearTires(
-  { radius }: Wheel,
-  { outerX, width, bottom = 0 }: { outerX: number; width: number; bottom?: number },
-): VehiclePart {
-  return drawTreads(
-    createPair(createRect(outerX - width, bottom, width, 2 * radius, 11)),
-    createPair(createTreadGrooves(outerX - width, bottom, width, 2 * radius)),
-  );
-}
-
-/** Draws a spare wheel that lies flat on a roof or bonnet, with its underside centred on `base`. */
-export function drawFlatSpare({ radius }: Wheel, base: Point): VehiclePart {
-  const width = 2 * radius * SPARE_SCALE;
-  const height = radius * 0.55;
-  const left = base.x - width / 2;
-  const x = left + 9;
-  const groove = createLines(
-    `${x},${base.y + 3} ${x},${base.y + height * 0.4} ${x + 4},${base.y + height * 0.6} ${x + 4},${base.y + height - 3}`,
-  );
-  return drawTreads(
-    createRect(left, base.y, width, height, 8),
-    repeatShape(groove, 6, { x: (width - 22) / 5 }),
-  );
 }

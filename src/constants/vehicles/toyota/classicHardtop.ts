@@ -18,15 +18,10 @@ import {
   drawStroke,
   drawWheelArches,
 } from '../parts/bodywork';
-import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
+import { drawSolidAxle } from '../parts/chassis';
 import { drawMirrors, drawNumberPlate } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 45, rim: 'whiteSteel' };
 const SHADING = { shoulderY: 136, sillY: 78 };
@@ -36,7 +31,7 @@ export const classicHardtop: Vehicle = {
   group: 'makerB',
   label: 'Classic hardtop',
   drawSide: () => ({
-    frame: drawFrameRail(36, 384, 54),
+    frame: drawPanel('shadow', createPolygons('34,76 44,56 384,62 384,76 366,78 366,104 270,104')),
     spareWheel: drawSpareTread(WHEEL, { x: 15, y: 118 }),
     headlamp: drawPanel('clearLamp', createRect(366, 106, 12, 20, 5)),
     body: drawBody(
@@ -71,12 +66,12 @@ export const classicHardtop: Vehicle = {
     mirror: drawPanel('alloy', createRect(250, 150, 9, 20, 4)),
     tailLamp: drawPanel('redLamp', createRect(28, 78, 9, 12, 3)),
     runningBoard: drawPanel('steel', createRect(160, 54, 104, 7, 3)),
-    bumpers: drawPanel('alloy', createRect(20, 58, 22, 13, 4), createRect(376, 64, 28, 14, 3)),
+    bumpers: drawPanel('alloy', createRect(20, 58, 22, 13, 4), createRect(376, 62, 28, 15, 3)),
     wheels: drawWheels(WHEEL, 98, 328),
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 64),
-    tires: drawRearTires(WHEEL, { outerX: 97, width: 35 }),
+    tires: drawTirePair(WHEEL, { outerX: 97, width: 35 }),
     mirrors: drawMirrors(82, 148, { width: 15, height: 20 }),
     body: drawBody(SHADING, createSymmetricPolygon('77,200 82,140 82,68r6')),
     roof: drawPanel('ivory', createSymmetricPolygon('40,217r30 78,213r16 81,197')),

@@ -25,7 +25,8 @@ import {
   drawRoofRack,
   drawSandLadder,
 } from '../parts/gear';
-import { drawRearTires, drawWheels, type Wheel } from '../parts/wheels';
+import { drawTirePair } from '../parts/treads';
+import { drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 47, rim: 'bronze' };
 const SHADING = { shoulderY: 134, sillY: 82 };
@@ -45,7 +46,6 @@ export const overlandPickup: Vehicle = {
     roofTent: drawCargo('canvas', { left: 24, right: 158, bottom: 200, top: 228 }),
     roofRack: drawRoofRack({ left: 190, right: 312, roofY: 192, legCount: 3 }),
     bed: drawBody(SHADING, createPolygons('12,82 10,144r6 164,144 164,62 50,76')),
-    bonnetScoop: drawPanel('trim', createPolygons('404,142 440,148r3 444,138')),
     cab: drawBody(
       SHADING,
       createPolygons(
@@ -58,6 +58,7 @@ export const overlandPickup: Vehicle = {
         '264,143r3 266,184r3 304,183r16 354,145r2 350,140r2',
       ),
     ),
+    windscreen: drawGlass(createPolygons('318,184r2 326,181 372,147 362,147r2')),
     seams: drawSeams(
       createLines(
         '186,186 182,110r14 198,68r10 350,68r8 360,138',
@@ -84,7 +85,7 @@ export const overlandPickup: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 70),
-    tires: drawRearTires(WHEEL, { outerX: 106, width: 38 }),
+    tires: drawTirePair(WHEEL, { outerX: 106, width: 38 }),
     mirrors: drawMirrors(85, 143, { width: 23, height: 18 }),
     cab: drawPanel('bodyShade', createSymmetricPolygon('68,194r18 84,142')),
     window: drawGlass(createSymmetricPolygon('56,183r9 64,152r4')),

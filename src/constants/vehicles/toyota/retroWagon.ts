@@ -17,13 +17,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawMirrors } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 48, rim: 'blackSteel' };
 const SHADING = { shoulderY: 140, sillY: 90 };
@@ -78,7 +73,7 @@ export const retroWagon: Vehicle = {
     mirror: drawPanel('alloy', createRect(278, 148, 13, 25, 5)),
     tailLamp: drawPanel('redLamp', createRect(24, 120, 28, 16, 7)),
     indicator: drawPanel('amberLamp', createRect(416, 116, 18, 13, 5)),
-    headlamp: drawPanel('clearLamp', createRect(431, 111, 8, 21, 4)),
+    headlamp: drawPanel('clearLamp', createRect(430, 108, 8, 20, 4)),
     bumpers: drawPanel(
       'trim',
       createPolygons('20,98r6 52,98 44,72 24,76r6'),
@@ -89,7 +84,7 @@ export const retroWagon: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 72),
-    tires: drawRearTires(WHEEL, { outerX: 108, width: 39 }),
+    tires: drawTirePair(WHEEL, { outerX: 108, width: 39 }),
     roofRack: drawStroke(
       'tube',
       5.5,

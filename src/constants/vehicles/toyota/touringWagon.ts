@@ -19,13 +19,8 @@ import {
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
 import { drawCargo, drawJerryCan, drawMirrors, drawRoofRack } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 47, rim: 'modular' };
 const SHADING = { shoulderY: 134, sillY: 90 };
@@ -53,6 +48,7 @@ export const touringWagon: Vehicle = {
         '229,144r4 229,186r4 286,186r12 326,144r3',
       ),
     ),
+    windscreen: drawGlass(createPolygons('299,187r2 304,185 343,145 335,145r2')),
     seams: drawSeams(
       createLines(
         '135,192 147,140 147,112',
@@ -72,7 +68,7 @@ export const touringWagon: Vehicle = {
     mirror: drawPanel('trim', createRect(308, 142, 17, 17, 6)),
     tailLamp: drawPanel('redLamp', createPolygons('29,102 28,124 46,124r3 50,102r3')),
     headlamp: drawPanel('clearLamp', createPolygons('450,120r2 465,120r3 465,105 455,105r2')),
-    bullBar: drawStroke('tube', 6, createLines('478,90 480,126r10 469,136')),
+    bullBar: drawMolding('steel', 6, createLines('483,92 482,134r10 468,136r4 470,92')),
     bumpers: drawPanel(
       'steel',
       createPolygons('18,90r4 62,90 60,70 22,74r4'),
@@ -83,7 +79,7 @@ export const touringWagon: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 70),
-    tires: drawRearTires(WHEEL, { outerX: 106, width: 39 }),
+    tires: drawTirePair(WHEEL, { outerX: 106, width: 39 }),
     storageCase: drawCargo('olive', { left: -56, right: 4, bottom: 210, top: 231 }),
     bedroll: drawPanel('canvas', createRect(12, 210, 40, 17, 9)),
     roofRack: drawRoofRack({ left: -68, right: 68, roofY: 197, legCount: 2 }),

@@ -18,14 +18,9 @@ import {
   drawWheelArches,
 } from '../parts/bodywork';
 import { drawFrameRail, drawSolidAxle } from '../parts/chassis';
-import { drawCargo, drawLadder, drawMirrors, drawNumberPlate, drawSpotlight } from '../parts/gear';
-import {
-  drawRearTires,
-  drawSpareTread,
-  drawSpareWheel,
-  drawWheels,
-  type Wheel,
-} from '../parts/wheels';
+import { drawCargo, drawLadder, drawMirrors, drawNumberPlate } from '../parts/gear';
+import { drawSpareTread, drawTirePair } from '../parts/treads';
+import { drawSpareWheel, drawWheels, type Wheel } from '../parts/wheels';
 
 const WHEEL: Wheel = { radius: 46, rim: 'blackSteel' };
 const SHADING = { shoulderY: 138, sillY: 82 };
@@ -37,7 +32,7 @@ export const troopCarrier: Vehicle = {
   drawSide: () => ({
     frame: drawFrameRail(40, 456, 56),
     spareWheel: drawSpareTread(WHEEL, { x: 14, y: 122 }),
-    highRoof: drawPanel('bodyHighlight', createPolygons('34,202 40,232r16 262,232r26 306,202')),
+    highRoof: drawPanel('body', createPolygons('34,202 40,232r16 262,232r26 306,202')),
     body: drawBody(
       SHADING,
       createPolygons(
@@ -52,7 +47,7 @@ export const troopCarrier: Vehicle = {
     ),
     windowBars: drawStroke('tube', 2, createLines('89,151 89,191', '183,151 183,191')),
     stripes: drawFill(
-      'ivory',
+      'decal',
       createPolygons('30,118 30,124 330,124 326,118', '30,111 30,114 250,114 247,111'),
     ),
     seams: drawSeams(createLines('237,203 237,70r8 331,70r8 331,144 303,200', '342,140 452,128')),
@@ -66,8 +61,7 @@ export const troopCarrier: Vehicle = {
     mirror: drawPanel('trim', createRect(312, 146, 12, 25, 4)),
     tailLamp: drawPanel('redLamp', createRect(27, 86, 9, 24, 2)),
     indicator: drawPanel('amberLamp', createPolygons('442,122r2 457,122 457,110 447,110r2')),
-    bullBar: drawStroke('tube', 6, createLines('474,88 477,132r10 464,142')),
-    spotlight: drawSpotlight(468, 108),
+    bullBar: drawMolding('steel', 6, createLines('479,90 478,138r10 463,140r4 464,90')),
     bumpers: drawPanel(
       'steel',
       createRect(16, 66, 46, 15, 4),
@@ -78,10 +72,10 @@ export const troopCarrier: Vehicle = {
   }),
   drawRear: () => ({
     axle: drawSolidAxle(WHEEL, 64),
-    tires: drawRearTires(WHEEL, { outerX: 98, width: 36 }),
+    tires: drawTirePair(WHEEL, { outerX: 98, width: 36 }),
     mirrors: drawMirrors(85, 146, { width: 17, height: 28 }),
     awning: drawPanel('canvas', createRect(73, 207, 17, 16, 6)),
-    highRoof: drawPanel('bodyHighlight', createSymmetricPolygon('69,233r22 77,202')),
+    highRoof: drawPanel('body', createSymmetricPolygon('69,233r22 77,202')),
     body: drawBody(SHADING, createSymmetricPolygon('77,204 86,140r8 86,74')),
     windows: drawGlass(
       createPolygons(
