@@ -16,7 +16,7 @@ export function GuideButton({ pageId }: GuideButtonProps): ReactElement {
       icon="help-circle-outline"
       color={colors.textSecondary}
       accessibilityLabel="Help for this screen"
-      onPress={() => router.push(`/guide/${pageId}`)}
+      onPress={() => router.navigate(`/guide/${pageId}`)}
     />
   );
 }

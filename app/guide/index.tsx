@@ -1,0 +1,1 @@
+export { GuideIndexScreen as default } from '../../src/components/guide/GuideIndexScreen';
