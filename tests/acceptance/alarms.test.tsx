@@ -42,7 +42,7 @@ describe('acceptance check 5: alarm timing', () => {
     const app = await renderAlarmsScreen();
     enterLimit('Driver side down warning', '20');
     enterLimit('Driver side down danger', '30');
-    fireEvent(screen.getByLabelText('Delay before sound'), 'valueChange', 2);
+    fireEvent(screen.getByLabelText('Delay before sound'), 'change', 2);
     await app.pressControl('Back');
     await holdRoll(app, 0, 1000);
 
