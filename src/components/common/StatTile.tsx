@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 
 interface StatTileProps extends FormattedQuantity {
   label: string;
-  valueVariant?: 'number' | 'numberLarge' | 'numberSmall';
+  valueVariant?: 'numberDisplay' | 'number' | 'numberLarge' | 'numberSmall';
   valueColor?: string;
   style?: StyleProp<ViewStyle>;
 }
