@@ -1,4 +1,4 @@
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { clampNumber } from '../../utils/math';
 import { computeTiltCardLayout, type Size, type TiltCardLayout } from './tiltCardLayout';
 
@@ -10,6 +10,8 @@ const STRIP_FONT_SIZE = { min: 13, max: 34 };
 /** Keeps the strip in proportion on short screens. */
 const AREA_HEIGHT_PER_STRIP_FONT_POINT = { oneRow: 15, twoRows: 28 };
 const MIN_ONE_ROW_STRIP_WIDTH = 460;
+/** Room for the location link inside the strip's border. */
+const MIN_STRIP_HEIGHT = sizes.touchTarget + 2;
 
 export interface StripLayout {
   isOneRow: boolean;
@@ -52,6 +54,6 @@ function computeStripLayout({ width, height }: Size): StripLayout {
     isOneRow,
     valueFontSize,
     labelFontSize,
-    height: (isOneRow ? 1 : 2) * rowHeight + verticalPadding,
+    height: Math.max(MIN_STRIP_HEIGHT, (isOneRow ? 1 : 2) * rowHeight + verticalPadding),
   };
 }
