@@ -48,9 +48,10 @@ export function subscribeCorrectedUpVector(
   }
 
   function handleDeviceMotionSample({ timestampSec, attitudeUp }: DeviceMotionSample): void {
-    if (!isValidUpSample({ timestampSec, vector: attitudeUp })) return;
+    const sample = { timestampSec, vector: attitudeUp };
+    if (!isValidUpSample(sample)) return;
     attitudeTimestampSec = timestampSec;
-    correction.addFusedUp(toVehicleFrame(inputFrame, attitudeUp));
+    correction.addFusedUp(toInputSample(sample));
     if (!areBothSensorsRunning()) reportDueSteps(timestampSec);
   }
 
