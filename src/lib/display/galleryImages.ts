@@ -61,7 +61,7 @@ export function createGalleryImages(
     async importImage(key) {
       const result = await photoPicker.pickPhoto(PHOTO_OPTIONS[key]).catch(() => null);
       if (result === null) return 'unreadable';
-      return result.status === 'picked' ? storeImage(key, result.uri) : result.status;
+      return result.status === 'picked' ? storeImage(key, result) : result.status;
     },
     removeImage: (key) => replaceImage(key, null),
   };
