@@ -6,7 +6,7 @@ import { contours } from 'd3-contour';
 
 import { CANVAS_SIZE } from '../../src/constants/backgrounds/Background';
 import { getRandomUnit } from '../../src/constants/backgrounds/noise';
-import { createSequence, type Point } from '../../src/constants/backgrounds/shapes';
+import { createSequence, formatPoint, type Point } from '../../src/constants/backgrounds/shapes';
 
 const OUTPUT_PATH = 'src/constants/backgrounds/contourPaths.json';
 /** d3-contour closes each line along the edge of the grid, so that edge lies outside the canvas. */
@@ -50,10 +50,6 @@ function computeHeight([x, y]: Point): number {
 
 function toCanvasPoint([column = 0, row = 0]: number[]): Point {
   return [column * CELL_SIZE - GRID_MARGIN, row * CELL_SIZE - GRID_MARGIN];
-}
-
-function formatPoint(point: Point): string {
-  return point.map((coordinate) => Number(coordinate.toFixed(1))).join(' ');
 }
 
 function isNearCanvas(point: Point): boolean {

@@ -8,19 +8,27 @@ import {
   type BackgroundLayer,
 } from '../../constants/backgrounds/Background';
 
+const CANVAS_VIEW_BOX = `0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`;
+const THUMBNAIL_VIEW_BOX = '190 220 620 620';
+
 interface BackgroundDrawingProps {
   background: Background;
+  isThumbnail?: boolean;
 }
 
 /** Fills its parent with a built-in background, cropped about the centre. */
-export function BackgroundDrawing({ background }: BackgroundDrawingProps): ReactElement {
+export function BackgroundDrawing({
+  background,
+  isThumbnail = false,
+}: BackgroundDrawingProps): ReactElement {
+  const { thumbnailViewBox = THUMBNAIL_VIEW_BOX } = background;
   return (
     <View testID={`background-${background.id}`} style={StyleSheet.absoluteFill}>
       <Svg
         key={background.id}
         width="100%"
         height="100%"
-        viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}
+        viewBox={isThumbnail ? thumbnailViewBox : CANVAS_VIEW_BOX}
         preserveAspectRatio="xMidYMid slice"
       >
         {background.createLayers().map((layer, index) => (

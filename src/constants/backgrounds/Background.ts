@@ -25,6 +25,8 @@ export interface Background {
   isLight: boolean;
   /** Every colour of the layers, as opaque hex. The gauge derives its contrast from them. */
   palette: Readonly<Record<string, string>>;
+  /** The part of the canvas for the thumbnail, if the usual crop is too coarse for thin lines. */
+  thumbnailViewBox?: string;
   /** Returns the layers from back to front, with the same result on every call. */
   createLayers: () => BackgroundLayer[];
 }

@@ -1,5 +1,5 @@
 import { CANVAS_SIZE, type Background, type BackgroundLayer } from './Background';
-import { CANVAS_PATH, type Point } from './shapes';
+import { CANVAS_PATH, formatPoint, type Point } from './shapes';
 import { createMoonLayer, createStarsPath } from './sky';
 
 const palette = {
@@ -15,14 +15,14 @@ const palette = {
 
 /** Returns a dune with its summit at `x`, `y`: a lit windward slope and a shaded slip face. */
 function createDuneLayers([x, y]: Point, height: number): BackgroundLayer[] {
-  const formatPoint = (dx: number, dy: number): string =>
-    `${Math.round(x + dx * height)} ${Math.round(y + dy * height)}`;
-  const leeSlope = `M${x} ${y}C${formatPoint(0.7, 0.15)} ${formatPoint(1.5, 0.8)} ${formatPoint(3.4, 1)}`;
-  const windwardSlope = `C${formatPoint(-1.8, 0.8)} ${formatPoint(-0.9, 0.08)} ${x} ${y}`;
-  const crest =
-    `L${formatPoint(3.4, 3)} ${formatPoint(-1.6, 1.7)}` +
-    `C${formatPoint(0.5, 1.1)} ${formatPoint(0.6, 0.8)} ${formatPoint(0.1, 0.55)}` +
-    `S${formatPoint(-0.2, 0.15)} ${x} ${y}`;
+  const formatOffset = (dx: number, dy: number): string =>
+    formatPoint([x + dx * height, y + dy * height]);
+  const leeSlope = `M${x} ${y}C${formatOffset(0.7, 0.15)} ${formatOffset(1.5, 0.8)} ${formatOffset(3.4, 1)}`;
+  const windwardSlope = `C${formatOffset(-1.8, 0.8)} ${formatOffset(-0.9, 0.08)} ${x} ${y}`;
+  const footAndCrest =
+    `L${formatOffset(3.4, 3)} ${formatOffset(-1.6, 1.7)}` +
+    `C${formatOffset(0.5, 1.1)} ${formatOffset(0.6, 0.8)} ${formatOffset(0.1, 0.55)}` +
+    `S${formatOffset(-0.2, 0.15)} ${x} ${y}`;
   const outline = `${leeSlope}V${CANVAS_SIZE}H${x - 4 * height}V${y + height}${windwardSlope}Z`;
   const footY = Math.min(y + 1.6 * height, CANVAS_SIZE);
   return [
@@ -34,7 +34,7 @@ function createDuneLayers([x, y]: Point, height: number): BackgroundLayer[] {
       ],
     },
     {
-      path: `${leeSlope}${crest}Z`,
+      path: `${leeSlope}${footAndCrest}Z`,
       fill: [
         [480, palette.farShadow],
         [900, palette.nearShadow],

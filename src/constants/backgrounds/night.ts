@@ -19,7 +19,7 @@ export const NIGHT: Background = {
   createLayers: () => [
     { path: CANVAS_PATH, fill: palette.sky },
     { path: createStarsPath(130, 570), fill: palette.moon },
-    createMoonLayer([620, 330], palette.moon),
+    createMoonLayer([410, 305], palette.moon),
     ...[590, 690, 810].map(createMoonlitRidge),
   ],
 };

@@ -11,7 +11,7 @@ const palette = {
   farRange: '#CDC3CE',
   nearRange: '#ABA6BF',
   salt: '#FBF8F2',
-  crack: '#CBBFB0',
+  crack: '#D8CEC1',
 };
 
 const HORIZON_Y = 540;

@@ -1,5 +1,3 @@
-import { line } from 'd3-shape';
-
 import { CANVAS_SIZE } from './Background';
 
 export type Point = [x: number, y: number];
@@ -10,8 +8,13 @@ export function createSequence<Item>(length: number, createItem: (index: number)
   return Array.from({ length }, (_, index) => createItem(index));
 }
 
+/** Formats `point` for path data, to one decimal. */
+export function formatPoint(point: Point): string {
+  return `${Math.round(point[0] * 10) / 10} ${Math.round(point[1] * 10) / 10}`;
+}
+
 export function createLinePath(points: Point[]): string {
-  return line().digits(1)(points) ?? '';
+  return `M${points.map(formatPoint).join('L')}`;
 }
 
 export function createPolygonPath(points: Point[]): string {

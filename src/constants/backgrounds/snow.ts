@@ -16,8 +16,8 @@ const palette = {
   snowShadow: '#D3E2F1',
   rock: '#A9BFD8',
   rockShadow: '#86A2C8',
-  farTrees: '#9FB9CC',
-  nearTrees: '#7799A8',
+  farTrees: '#AEC4D5',
+  nearTrees: '#93B0BE',
 };
 
 const FAR_PEAK: PeakFills = { rock: palette.snowShadow, snow: palette.snow, shadow: palette.rock };

@@ -4,6 +4,7 @@ import { createPolygonPath, createSequence, type Point } from './shapes';
 
 const SKYLINE_STEP = 8;
 const NOISE_OCTAVE_COUNT = 4;
+const OCTAVE_FREQUENCY_RATIO = 2.3;
 
 export interface Ridge {
   seed: number;
@@ -19,11 +20,12 @@ export function getSkylineY(
   { seed, y, amplitude, wavelength, roughness }: Ridge,
   x: number,
 ): number {
-  const offsets = createSequence(
-    NOISE_OCTAVE_COUNT,
-    (octave) => roughness ** octave * sampleNoise(seed + octave, (x / wavelength) * 2.3 ** octave),
-  );
-  return y + amplitude * offsets.reduce((sum, offset) => sum + offset);
+  let offset = 0;
+  for (let octave = 0; octave < NOISE_OCTAVE_COUNT; octave += 1) {
+    const position = (x / wavelength) * OCTAVE_FREQUENCY_RATIO ** octave;
+    offset += roughness ** octave * sampleNoise(seed + octave, position);
+  }
+  return y + amplitude * offset;
 }
 
 export function createSkylinePoints(ridge: Ridge): Point[] {
