@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { BACKGROUNDS } from '../../constants/backgrounds/backgroundCatalog';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
@@ -13,18 +14,20 @@ import { BackgroundTile } from './BackgroundTile';
 
 /** The twelve built-in backgrounds fill every row at each of these counts. */
 const COLUMN_COUNTS = [3, 4, 6];
+/** Fits the longest word of a label at the default text size. */
 const MIN_TILE_WIDTH = 76;
 
 export function BackgroundGrid(): ReactElement {
   const { display } = useAppRuntime().controllers;
   const { photoUri, builtIn } = useBackground();
   const storedPhotoUri = useStoredFileUri(useSettings((settings) => settings.backgroundUri));
+  const { fontScale } = useWindowDimensions();
   const isPhotoSelected = photoUri !== null;
   return (
     <OptionGrid
       accessibilityLabel="Background"
       columnCounts={COLUMN_COUNTS}
-      minCellWidth={MIN_TILE_WIDTH}
+      minCellWidth={MIN_TILE_WIDTH * fontScale}
     >
       {BACKGROUNDS.map((background) => (
         <BackgroundTile

@@ -31,7 +31,7 @@ export function BackgroundTile({
       style={styles.tile}
     >
       <View style={styles.thumbnail}>
-        {children}
+        <View style={styles.picture}>{children}</View>
         <View style={[styles.frame, isSelected && styles.selectedFrame]} />
         {isSelected && (
           <View style={styles.badge}>
@@ -52,12 +52,8 @@ export function BackgroundTile({
 
 const styles = StyleSheet.create({
   tile: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-  thumbnail: {
-    aspectRatio: 1.25,
-    overflow: 'hidden',
-    borderRadius: radii.md,
-    pointerEvents: 'none',
-  },
+  thumbnail: { aspectRatio: 1.25, pointerEvents: 'none' },
+  picture: { position: 'absolute', inset: 1, overflow: 'hidden', borderRadius: radii.md - 1 },
   frame: {
     position: 'absolute',
     inset: 0,

@@ -7,7 +7,7 @@ import type { RowLabelProps } from '../common/RowLabel';
 import { RadioRow } from '../common/SettingRow';
 
 const LOCK_LABELS: Record<OrientationLock, RowLabelProps> = {
-  auto: { label: 'Auto', hint: 'Turns with the phone. If bumps flip the screen, lock it below.' },
+  auto: { label: 'Auto', hint: 'Turns with the phone. Bumps can flip it.' },
   portrait: { label: 'Portrait', hint: 'Phone upright.' },
   landscape: { label: 'Landscape', hint: 'Top of the phone to the left.' },
   reverseLandscape: { label: 'Reverse landscape', hint: 'Top of the phone to the right.' },

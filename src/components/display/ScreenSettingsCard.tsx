@@ -29,7 +29,7 @@ export function ScreenSettingsCard(): ReactElement {
         {...BRIGHTNESS_RANGE}
         step={BRIGHTNESS_STEP}
         value={brightness ?? INITIAL_BRIGHTNESS}
-        valueText={brightness === null ? 'Phone' : `${Math.round(brightness * 100)}%`}
+        valueText={brightness === null ? 'Auto' : `${Math.round(brightness * 100)}%`}
         onChange={setBrightness}
       />
       <SwitchRow

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useIsLandscape } from '../../hooks/useScreenInsets';
+import { clampNumber } from '../../utils/math';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { GAUGE_PREVIEW_ASPECT_RATIO, GaugePreview } from '../gauge/GaugePreview';
 
@@ -20,16 +22,10 @@ export function PreviewScreenContainer({
   children,
 }: PreviewScreenContainerProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const maxPreviewHeight = useWindowDimensions().height * MAX_PREVIEW_HEIGHT_RATIO;
-  const previewStyle = isLandscape
-    ? styles.sidePreview
-    : [styles.topPreview, { maxWidth: maxPreviewHeight * GAUGE_PREVIEW_ASPECT_RATIO }];
   return (
     <ScreenContainer title={title} isScrollable={false} isWide={isLandscape}>
       <View style={[styles.content, isLandscape && styles.row]}>
-        <View style={previewStyle}>
-          <GaugePreview />
-        </View>
+        {isLandscape ? <SidePreview /> : <TopPreview />}
         <ScrollView
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
@@ -43,11 +39,34 @@ export function PreviewScreenContainer({
   );
 }
 
+function TopPreview(): ReactElement {
+  const maxHeight = useWindowDimensions().height * MAX_PREVIEW_HEIGHT_RATIO;
+  return (
+    <View style={[styles.topPreview, { maxWidth: maxHeight * GAUGE_PREVIEW_ASPECT_RATIO }]}>
+      <GaugePreview />
+    </View>
+  );
+}
+
+/** Fills the height of its column, up to a square. */
+function SidePreview(): ReactElement {
+  const [area, measureArea] = useMeasuredSize();
+  return (
+    <View testID="side-preview-area" onLayout={measureArea} style={styles.sidePreview}>
+      {area && (
+        <GaugePreview
+          aspectRatio={clampNumber(area.width / area.height, 1, GAUGE_PREVIEW_ASPECT_RATIO)}
+        />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.md },
   row: { flexDirection: 'row' },
   topPreview: { alignSelf: 'center', width: '100%' },
-  sidePreview: { width: '44%' },
+  sidePreview: { width: '44%', marginBottom: spacing.lg },
   scrollView: { flex: 1 },
   options: { gap: spacing.md, paddingBottom: spacing.lg },
 });
