@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { colors } from '../../constants/theme';
 import { ORIENTATION_LOCKS } from '../../services/ScreenRotation';
-import { normalizeCustomName } from './customName';
 
 export const BRIGHTNESS_RANGE = { min: 0.1, max: 1 };
 
@@ -19,7 +18,7 @@ export const displaySettingsShape = {
   /** Null leaves the brightness to the system. */
   brightness: z.number().min(BRIGHTNESS_RANGE.min).max(BRIGHTNESS_RANGE.max).nullable().catch(null),
   orientationLock: z.enum(ORIENTATION_LOCKS).catch('auto'),
-  customName: z.string().overwrite(normalizeCustomName).catch(''),
+  customName: z.string().catch(''),
   vehicleIconId: z.string().catch('fourDoorHardtop'),
   customRearUri: storedFileNameSchema,
   customSideUri: storedFileNameSchema,
