@@ -12,19 +12,17 @@ interface GuideTaskCardProps {
 }
 
 export function GuideTaskCard({ task }: GuideTaskCardProps): ReactElement {
+  const steps = <GuideMarkdown markdown={task.markdown} />;
   return (
     <Card>
-      <ColumnPair
-        first={
-          <>
-            <AppText variant="heading" role="heading">
-              {task.title}
-            </AppText>
-            {task.drawingId !== undefined && GUIDE_DRAWINGS[task.drawingId]}
-          </>
-        }
-        second={<GuideMarkdown markdown={task.markdown} />}
-      />
+      <AppText variant="heading" role="heading">
+        {task.title}
+      </AppText>
+      {task.drawingId === undefined ? (
+        steps
+      ) : (
+        <ColumnPair first={GUIDE_DRAWINGS[task.drawingId]} second={steps} />
+      )}
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { GuideDrawingId } from '../../constants/guide/guidePage';
-import { CabDrawing } from '../calibration/CabDrawing';
 import { LevelGroundDrawing } from '../calibration/LevelGroundDrawing';
 import { SlopeDrawing } from '../calibration/SlopeDrawing';
 import { AlarmLevelsDrawing } from './drawings/AlarmLevelsDrawing';

@@ -8,10 +8,14 @@ const SOURCE_DIRECTORY = path.join(__dirname, '../..');
 const appSourceText = readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
   .filter((filePath) => /\.tsx?$/.test(filePath) && !/guide|\.test\./.test(filePath))
   .map((filePath) => readFileSync(path.join(SOURCE_DIRECTORY, filePath), 'utf8'))
-  .join('\n');
+  .join('\n')
+  .replace(/^ +/gm, '');
 
+/** Matches a string literal, a JSX attribute or a line of JSX text. */
 function isAppLabel(label: string) {
-  return [`'${label}'`, `"${label}"`].some((literal) => appSourceText.includes(literal));
+  return [`'${label}'`, `"${label}"`, `\n${label}\n`].some((literal) =>
+    appSourceText.includes(literal),
+  );
 }
 
 describe.each(Object.values(GUIDE_PAGES))('the guide page $title', ({ tasks }) => {
