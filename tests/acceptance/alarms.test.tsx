@@ -7,6 +7,7 @@ type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
 const HORN_BYTES = createMp3Bytes('horn');
 const CORRUPT_BYTES = new TextEncoder().encode('<html>Not found</html>');
+const DELAY_STEPS_PER_SEC = 2;
 const FIRST_BUILT_IN_SOUND = { soundId: 'pulse' };
 
 function renderAlarmsScreen() {
@@ -42,7 +43,7 @@ describe('acceptance check 5: alarm timing', () => {
     const app = await renderAlarmsScreen();
     enterLimit('Driver side down warning', '20');
     enterLimit('Driver side down danger', '30');
-    fireEvent(screen.getByLabelText('Delay before sound'), 'change', 2);
+    fireEvent(screen.getByLabelText('Delay before sound'), 'valueChange', 2 * DELAY_STEPS_PER_SEC);
     await app.pressControl('Back');
     await holdRoll(app, 0, 1000);
 
