@@ -1,29 +1,27 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { wrapSignedDeg } from '../utils/math';
+import type { Heading } from '../lib/position/positionState';
+import { useSmoothRotation } from './useSmoothRotation';
 
-const TURN_TIMING = { duration: 500, easing: Easing.out(Easing.quad) };
+/** Each turn ends before the source gives its next heading. */
+const TURN_DURATIONS_MS: Record<Heading['source'], number> = { gps: 800, magnetic: 100 };
 
 /**
- * Returns a style that turns a compass rose, by the shorter arc, until `headingDeg` is at the top.
- * The rose keeps its rotation while `headingDeg` is null.
+ * Returns a style that turns a compass rose, by the shorter arc, until `heading` is at the top.
+ * The rose keeps its rotation while `heading` is null.
  */
 export function useCompassRotationStyle(
-  headingDeg: number | null,
+  heading: Heading | null,
 ): ReturnType<typeof useAnimatedStyle<ViewStyle>> {
-  // Both angles are unwrapped: after 359° comes 360°, not 0°.
-  const targetDegRef = useRef(headingDeg ?? 0);
-  const animatedDeg = useSharedValue(headingDeg ?? 0);
-
+  const targetDeg = useSharedValue(heading?.headingDeg ?? null);
+  const rotationDeg = useSmoothRotation(targetDeg, TURN_DURATIONS_MS[heading?.source ?? 'gps']);
   useEffect(() => {
-    if (headingDeg === null) return;
-    targetDegRef.current += wrapSignedDeg(headingDeg - targetDegRef.current);
-    animatedDeg.set(withTiming(targetDegRef.current, TURN_TIMING));
-  }, [animatedDeg, headingDeg]);
+    if (heading !== null) targetDeg.set(heading.headingDeg);
+  }, [heading, targetDeg]);
 
   return useAnimatedStyle<ViewStyle>(() => ({
-    transform: [{ rotate: `${(-animatedDeg.get()).toFixed(2)}deg` }],
+    transform: [{ rotate: `${(-rotationDeg.get()).toFixed(2)}deg` }],
   }));
 }

@@ -12,7 +12,7 @@ import { GaugeText } from '../gauge/GaugeText';
 import { CompassRoseFace } from './CompassRoseFace';
 
 /** Font sizes as fractions of the rose's size. The hub fits "359°M". */
-const HEADING_FONT_FRACTION = 0.145;
+const HEADING_FONT_FRACTION = 0.135;
 const POINT_FONT_FRACTION = 0.07;
 
 interface CompassRoseProps {
@@ -26,7 +26,7 @@ export function CompassRose({ size }: CompassRoseProps): ReactElement {
     (state) =>
       state.heading && { ...state.heading, headingDeg: Math.round(state.heading.headingDeg) },
   );
-  const rotationStyle = useCompassRotationStyle(heading?.headingDeg ?? null);
+  const rotationStyle = useCompassRotationStyle(heading);
   const { value, unit } = formatHeading(heading);
   return (
     <View

@@ -16,7 +16,7 @@ export function PositionCard({ layout }: PositionCardProps): ReactElement {
   const hasCompass = useSettings(({ compassSource }) => compassSource !== 'off');
   const isRow = hasCompass && layout.isRoseBesideTiles;
   return (
-    <Card style={styles.card}>
+    <Card style={(hasCompass || layout.isTwoColumn) && styles.stretchedCard}>
       <View style={[styles.content, isRow && styles.row]}>
         {hasCompass && (
           <CompassPanel roseSize={layout.roseSize} style={isRow && styles.compassInRow} />
@@ -28,7 +28,7 @@ export function PositionCard({ layout }: PositionCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center' },
+  stretchedCard: { flexGrow: 1, justifyContent: 'center' },
   content: { gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center' },
   compassInRow: { flex: 1 },

@@ -21,7 +21,7 @@ export function TripCard({ layout }: TripCardProps): ReactElement {
   const speed = useAppStore('position', ({ fix }) => formatSpeed(fix?.speedMps ?? null, unit));
   const tileProps = { valueVariant: layout.tripStatVariant, style: styles.stat };
   return (
-    <Card style={layout.isTwoColumn && styles.fullHeightCard}>
+    <Card style={layout.isTripCardStretched && styles.stretchedCard}>
       <TripStatusRow />
       <View style={styles.readouts}>
         <TripTimer layout={layout} />
@@ -36,7 +36,7 @@ export function TripCard({ layout }: TripCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fullHeightCard: { flexGrow: 1 },
+  stretchedCard: { flexGrow: 1 },
   readouts: { flexGrow: 1, justifyContent: 'space-evenly' },
   statRow: { flexDirection: 'row' },
   stat: { flex: 1, alignItems: 'center' },

@@ -10,7 +10,7 @@ const MIN_ROSE_SIZE = 136;
 
 /** The timer and the rose grow with the window, up to these fractions of its height. */
 const TIMER_HEIGHT_FRACTION = 0.1;
-const ROSE_HEIGHT_FRACTION = 0.45;
+const ROSE_HEIGHT_FRACTIONS = { stacked: 0.36, twoColumn: 0.45 };
 
 const PHONE_METRICS = {
   tileWidth: 128,
@@ -24,15 +24,20 @@ const TABLET_METRICS = {
   tripStatVariant: 'numberDisplay',
 } as const;
 
-export type TripLayout = (typeof PHONE_METRICS | typeof TABLET_METRICS) & {
+export interface TripLayout {
   isTwoColumn: boolean;
+  /** False where the height of its neighbour would push the trip's controls off the screen. */
+  isTripCardStretched: boolean;
   /** The width inside a card. */
   contentWidth: number;
   maxTimerFontSize: number;
+  tripStatVariant: 'numberLarge' | 'numberDisplay';
   tripStatMargin: number;
+  tileVariant: 'number' | 'numberLarge';
+  tileWidth: number;
   isRoseBesideTiles: boolean;
   roseSize: number;
-};
+}
 
 export function computeTripLayout(
   areaWidth: number,
@@ -48,14 +53,16 @@ export function computeTripLayout(
   const widthBesideTiles = contentWidth - tileWidth - spacing.lg;
   const isRoseBesideTiles = widthBesideTiles >= MIN_ROSE_SIZE && !(isTwoColumn && isTall);
   const maxRoseSize = isRoseBesideTiles ? widthBesideTiles : contentWidth;
+  const roseFraction = ROSE_HEIGHT_FRACTIONS[isTwoColumn ? 'twoColumn' : 'stacked'];
   return {
     ...metrics,
     tileWidth,
     isTwoColumn,
+    isTripCardStretched: isTwoColumn && (isRoseBesideTiles || isTall),
     contentWidth,
     maxTimerFontSize: Math.max(typography.numberDisplay.fontSize, TIMER_HEIGHT_FRACTION * height),
     tripStatMargin: isTall ? spacing.sm : 0,
     isRoseBesideTiles,
-    roseSize: clampNumber(ROSE_HEIGHT_FRACTION * height, MIN_ROSE_SIZE, maxRoseSize),
+    roseSize: clampNumber(roseFraction * height, MIN_ROSE_SIZE, maxRoseSize),
   };
 }

@@ -10,7 +10,7 @@ import { wrapSignedDeg } from '../../utils/math';
 const mounts = fc.record({
   orientation: fc.constantFrom(...SCREEN_ORIENTATIONS),
   reclineDeg: fc.constantFrom(-15, 0, 30, 60, 90),
-  twistDeg: fc.constant(0),
+  twistDeg: fc.constantFrom(-10, 0, 15),
   yawDeg: fc.constantFrom(-30, 0, 20),
 });
 
@@ -22,7 +22,9 @@ const tiltedPoses = fc.record({
 });
 
 async function startCompassApp(mount: PhoneMount, pose: VehiclePose) {
-  const calibration = { ...createMountCalibration(mount), mountYawDeg: mount.yawDeg };
+  // Twisting a phone that lies flat turns it about the vertical, as yaw does.
+  const mountYawDeg = mount.yawDeg + (mount.reclineDeg === 90 ? mount.twistDeg : 0);
+  const calibration = { ...createMountCalibration(mount), mountYawDeg };
   const app = await startHeadlessApp({
     settings: { compassSource: 'magnetic', calibration },
     controls: { mount, pose },
