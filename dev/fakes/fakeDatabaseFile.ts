@@ -5,15 +5,13 @@ import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 import type { OpenSqlDatabase, SqlDatabase, SqlValue } from '../../src/services/SqlDatabase';
 import { withDatabaseFaults, type DatabaseFaults } from './withDatabaseFaults';
 
-const UNLIMITED_PAGE_COUNT = 2 ** 30;
-
 /** Real SQLite in memory. Like a file, it keeps its committed contents between connections. */
 export interface FakeDatabaseFile {
   openDatabase: OpenSqlDatabase;
   faults: DatabaseFaults;
   /** Lets the file grow by `pageCount` pages of 4 KiB; SQLite then reports a full disk itself. */
-  setFreePageCount: (pageCount: number | 'unlimited') => Promise<void>;
-  /** Runs one statement directly on the file, ignoring `faults`. */
+  setFreePageCount: (pageCount: number) => Promise<void>;
+  /** Runs SQL directly on the file, ignoring `faults`. */
   queryRows: SqlDatabase['queryRows'];
 }
 
@@ -80,8 +78,7 @@ export function createFakeDatabaseFile(): Promise<FakeDatabaseFile> {
     queryRows: async (sql, parameters) => queryRows(await getDatabase(), sql, parameters),
     async setFreePageCount(pageCount) {
       const [row] = await fake.queryRows<{ page_count: number }>('PRAGMA page_count');
-      const maxPageCount =
-        pageCount === 'unlimited' ? UNLIMITED_PAGE_COUNT : (row?.page_count ?? 0) + pageCount;
+      const maxPageCount = (row?.page_count ?? 0) + pageCount;
       await fake.queryRows(`PRAGMA max_page_count = ${maxPageCount}`);
     },
   };

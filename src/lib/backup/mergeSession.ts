@@ -7,7 +7,7 @@ import type { LogDatabase } from '../logging/database/logDatabase';
 import { insertSamples, visitSamplePages } from '../logging/database/sampleTable';
 import type { StoredSession } from '../logging/database/sessionTable';
 import type { LogSession, OverviewPoint } from '../logging/logTypes';
-import { loadOverview } from '../logging/review/loadOverview';
+import { loadOverview } from '../logging/review/overviewCache';
 import type { AddProgress } from '../logging/runJob';
 import { hasPosition } from '../logging/sampleGaps';
 import { combineKnownValues, includeAngles, mergeExtremes } from '../logging/sessionExtremes';
@@ -73,18 +73,19 @@ async function measureDistanceM(
  */
 export async function mergeSession(
   database: LogDatabase,
-  { localSession, dataSetId, newSampleCount }: StagedSession,
+  staged: StagedSession,
   backupSession: LogSession,
   addProgress: AddProgress,
 ): Promise<StoredSession | null> {
+  const { localSession, newSampleCount } = staged;
   const summary = localSession ? mergeSummaries(localSession, backupSession) : backupSession;
-  if (localSession && dataSetId === null) {
+  if (localSession && staged.dataSetId === null) {
     return shallow(summary, localSession) ? null : { ...localSession, ...summary };
   }
 
   const session = {
     ...summary,
-    dataSetId: dataSetId ?? (await database.runTransaction(createDataSet)),
+    dataSetId: staged.dataSetId ?? (await database.runTransaction(createDataSet)),
     sampleCount: (localSession?.sampleCount ?? 0) + newSampleCount,
   };
   if (localSession) await copyRecords(database, localSession, session.dataSetId, addProgress);

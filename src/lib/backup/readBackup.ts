@@ -19,8 +19,8 @@ import {
   REFUSAL_CAUSES,
 } from './restoreErrors';
 
-/** About 40 samples. Parsing and validating them takes several milliseconds without a JIT. */
-const CHUNK_SIZE_BYTES = 8192;
+/** About 20 samples. Parsing and validating them takes under 10 ms without a JIT. */
+const CHUNK_SIZE_BYTES = 4096;
 
 export interface BackupRecords {
   sessions: LogSession[];

@@ -28,8 +28,11 @@ const INCOMPLETE_POSITION_MESSAGE = 'has only one of latitude and longitude';
 const REVERSED_TIMES_MESSAGE = 'ends before it starts';
 
 const textIdSchema = z.string().min(1).max(200);
-const timeSchema = z.iso
-  .datetime({ offset: true })
+const timeSchema = z
+  .string()
+  // Other tools write a space for the T, or an offset without its colon.
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
   .transform((text) => Date.parse(text))
   .pipe(z.number().min(0).max(MAX_TIME_MS));
 const pitchSchema = createSignedSchema(MAX_PITCH_DEG);

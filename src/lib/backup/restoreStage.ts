@@ -1,4 +1,4 @@
-import { ROWS_PER_CHUNK } from '../logging/database/insertRows';
+import type { SqlExecutor } from '../../services/SqlDatabase';
 import type { LogDatabase } from '../logging/database/logDatabase';
 import { findSession } from '../logging/database/sessionTable';
 import { isDuplicateKeyError } from '../logging/logErrors';
@@ -8,8 +8,8 @@ import type { WithSessionId } from './recordSchemas';
 import { createDuplicateIdError } from './restoreErrors';
 import { stageEpisodes, stageSamples, type StagedSession } from './stagedSession';
 
-/** Leaves room for the records of one more read, so that a flush is usually one statement. */
-const FLUSH_RECORD_COUNT = ROWS_PER_CHUNK - 50;
+/** Each flush waits for the disk once, and the recorder waits for the flush. */
+const FLUSH_RECORD_COUNT = 500;
 
 export interface RestoreStage {
   addRecords: (records: BackupRecords) => Promise<void>;
@@ -33,11 +33,14 @@ export function createRestoreStage(database: LogDatabase): RestoreStage {
   const bufferedSamples: BackupRecords['samples'] = [];
   const bufferedEpisodes: BackupRecords['episodes'] = [];
 
-  async function getStagedSession(sessionId: string): Promise<StagedSession> {
+  async function getStagedSession(
+    executor: SqlExecutor,
+    sessionId: string,
+  ): Promise<StagedSession> {
     const staged = stagedSessions.get(sessionId) ?? {
       sessionId,
       backupSession: null,
-      localSession: await findSession(database, sessionId),
+      localSession: await findSession(executor, sessionId),
       dataSetId: null,
       newSampleCount: 0,
     };
@@ -46,38 +49,44 @@ export function createRestoreStage(database: LogDatabase): RestoreStage {
   }
 
   async function flushBuffer<Item>(
+    transaction: SqlExecutor,
     listName: ListName,
     buffer: WithSessionId<Item>[],
-    stageRecords: (database: LogDatabase, staged: StagedSession, records: Item[]) => Promise<void>,
+    stageRecords: (
+      transaction: SqlExecutor,
+      staged: StagedSession,
+      records: Item[],
+    ) => Promise<void>,
   ): Promise<void> {
     for (const [sessionId, records] of groupBySessionId(buffer.splice(0))) {
       try {
-        await stageRecords(database, await getStagedSession(sessionId), records);
+        await stageRecords(transaction, await getStagedSession(transaction, sessionId), records);
       } catch (error) {
         throw isDuplicateKeyError(error) ? createDuplicateIdError(listName, sessionId) : error;
       }
     }
   }
 
-  async function flushBuffers(): Promise<void> {
-    await flushBuffer('samples', bufferedSamples, stageSamples);
-    await flushBuffer('episodes', bufferedEpisodes, stageEpisodes);
+  async function flushBuffers(transaction: SqlExecutor): Promise<void> {
+    await flushBuffer(transaction, 'samples', bufferedSamples, stageSamples);
+    await flushBuffer(transaction, 'episodes', bufferedEpisodes, stageEpisodes);
   }
 
   return {
     async addRecords({ sessions, samples, episodes }) {
       for (const session of sessions) {
-        const staged = await getStagedSession(session.id);
+        const staged = await getStagedSession(database, session.id);
         if (staged.backupSession) throw createDuplicateIdError('sessions', session.id);
         staged.backupSession = session;
       }
       bufferedSamples.push(...samples);
       bufferedEpisodes.push(...episodes);
-      if (bufferedSamples.length + bufferedEpisodes.length >= FLUSH_RECORD_COUNT)
-        await flushBuffers();
+      if (bufferedSamples.length + bufferedEpisodes.length >= FLUSH_RECORD_COUNT) {
+        await database.runTransaction(flushBuffers);
+      }
     },
     async finishStaging() {
-      await flushBuffers();
+      await database.runTransaction(flushBuffers);
       return [...stagedSessions.values()];
     },
   };

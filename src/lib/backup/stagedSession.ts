@@ -1,6 +1,6 @@
+import type { SqlExecutor } from '../../services/SqlDatabase';
 import { createDataSet } from '../logging/database/dataSetTable';
 import { listEpisodes, saveEpisodes } from '../logging/database/episodeTable';
-import type { LogDatabase } from '../logging/database/logDatabase';
 import { findStoredSampleIds, insertSamples } from '../logging/database/sampleTable';
 import type { StoredSession } from '../logging/database/sessionTable';
 import type { LogEpisode, LogSample, LogSession } from '../logging/logTypes';
@@ -16,36 +16,48 @@ export interface StagedSession {
   newSampleCount: number;
 }
 
+async function getOrCreateDataSet(
+  transaction: SqlExecutor,
+  staged: StagedSession,
+): Promise<number> {
+  staged.dataSetId ??= await createDataSet(transaction);
+  return staged.dataSetId;
+}
+
 export async function stageSamples(
-  database: LogDatabase,
+  transaction: SqlExecutor,
   staged: StagedSession,
   samples: LogSample[],
 ): Promise<void> {
   const sampleIds = samples.map(({ id }) => id);
   const localIds =
     staged.localSession &&
-    (await findStoredSampleIds(database, staged.localSession.dataSetId, sampleIds));
+    (await findStoredSampleIds(transaction, staged.localSession.dataSetId, sampleIds));
   const newSamples = samples.filter(({ id }) => !localIds?.has(id));
   if (newSamples.length === 0) return;
-  staged.dataSetId ??= await database.runTransaction(createDataSet);
-  await insertSamples(database, staged.dataSetId, newSamples);
+  const dataSetId = await getOrCreateDataSet(transaction, staged);
+  await insertSamples(transaction, dataSetId, newSamples);
   staged.newSampleCount += newSamples.length;
 }
 
 /** An episode that was still open in an earlier backup is replaced by its longer version. */
 export async function stageEpisodes(
-  database: LogDatabase,
+  transaction: SqlExecutor,
   staged: StagedSession,
   episodes: LogEpisode[],
 ): Promise<void> {
   const localEpisodes = staged.localSession
-    ? await listEpisodes(database, staged.localSession.dataSetId)
+    ? await listEpisodes(transaction, staged.localSession.dataSetId)
     : [];
   const localEndTimesMs = new Map(localEpisodes.map(({ id, endedAtMs }) => [id, endedAtMs]));
   const newEpisodes = episodes.filter(
     ({ id, endedAtMs }) => endedAtMs > (localEndTimesMs.get(id) ?? -Infinity),
   );
   if (newEpisodes.length === 0) return;
-  staged.dataSetId ??= await database.runTransaction(createDataSet);
-  await saveEpisodes(database, staged.dataSetId, newEpisodes, 'ABORT');
+  await saveEpisodes(
+    transaction,
+    await getOrCreateDataSet(transaction, staged),
+    newEpisodes,
+    'ABORT',
+  );
 }

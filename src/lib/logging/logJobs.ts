@@ -55,6 +55,14 @@ export function startLogJobs(
     jobMutex.runExclusive(() => deleteUnreferencedDataSets(database)).catch(() => undefined);
   }
 
+  function discardPickedFile({ uri }: PickedDocument): void {
+    try {
+      fileStorage.deleteTemporaryFile(uri);
+    } catch {
+      // The system clears temporary files too. This must not turn a finished restore into a failure.
+    }
+  }
+
   async function changeSessions<Value>(applyChange: () => Promise<Value>): Promise<Value> {
     const value = await jobMutex.runExclusive(applyChange).finally(scheduleCleanup);
     incrementRevision(stores.logging);
@@ -106,7 +114,7 @@ export function startLogJobs(
           const recordingSessionId = getRecordingSessionId();
           const context = { database, fileStorage, settings, recordingSessionId, reportProgress };
           return restoreBackup(context, file);
-        }).finally(() => fileStorage.deleteTemporaryFile(file.uri));
+        }).finally(() => discardPickedFile(file));
       }),
   };
 }

@@ -21,9 +21,7 @@ export function startLoggingController(
   services: CaptureServices & JobServices & Pick<AppServices, 'openDatabase'>,
   stores: CaptureStores & Pick<AppStores, 'logging' | 'notices'>,
 ): LoggingController {
-  const database = createLogDatabase(services.openDatabase, (databaseStatus) =>
-    stores.logging.setState({ databaseStatus }),
-  );
+  const database = createLogDatabase(services.openDatabase);
   const recorder = startRecordingController(services, stores, database);
   return {
     startRecording: recorder.startRecording,

@@ -1,8 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 export interface LoggingState {
-  /** After `failed`, every operation on the log tries to open the database again. */
-  databaseStatus: 'opening' | 'ready' | 'failed';
   /** Null unless a run is being recorded. `elapsedMs` is updated every second. */
   recording: { sessionId: string; elapsedMs: number } | null;
   /** Increases whenever the stored sessions change, so that screens know when to query again. */
@@ -10,7 +8,6 @@ export interface LoggingState {
 }
 
 export const INITIAL_LOGGING_STATE: LoggingState = {
-  databaseStatus: 'opening',
   recording: null,
   revision: 0,
 };

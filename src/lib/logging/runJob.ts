@@ -8,7 +8,7 @@ const TIME_SLICE_MS = 10;
 const STORAGE_FULL_MESSAGE =
   'Your phone’s storage is full. Free some space, then try again. Your logs are unchanged.';
 const UNEXPECTED_FAILURE_MESSAGE =
-  'Sidehill could not read or write the file. Check that your phone has free space, then try again. Your logs are unchanged.';
+  'Sidehill could not read from or write to storage. Check that your phone has free space, then try again. Your logs are unchanged.';
 
 /** A job awaits this after each chunk. It yields the thread, and throws if the job is canceled. */
 export type ReportProgress = (fraction: number) => Promise<void>;

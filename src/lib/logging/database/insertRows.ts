@@ -1,7 +1,7 @@
 import type { SqlExecutor, SqlValue } from '../../../services/SqlDatabase';
 
-/** Rows per statement or page. Converting this many takes a few milliseconds without a JIT. */
-export const ROWS_PER_CHUNK = 250;
+/** Rows per statement or page. The slowest use, GPX, takes about 10 ms for them without a JIT. */
+export const ROWS_PER_CHUNK = 125;
 
 export function splitIntoChunks<Row>(rows: readonly Row[]): Row[][] {
   return Array.from({ length: Math.ceil(rows.length / ROWS_PER_CHUNK) }, (_, chunkIndex) =>

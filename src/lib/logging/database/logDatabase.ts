@@ -60,23 +60,15 @@ async function openConnection(openDatabase: OpenSqlDatabase): Promise<SqlDatabas
   }
 }
 
-export function createLogDatabase(
-  openDatabase: OpenSqlDatabase,
-  onStatusChange: (status: 'ready' | 'failed') => void,
-): LogDatabase {
+export function createLogDatabase(openDatabase: OpenSqlDatabase): LogDatabase {
   const mutex = new Mutex();
   let connection: SqlDatabase | null = null;
   let isClosed = false;
 
   async function getConnection(): Promise<SqlDatabase> {
     if (isClosed) throw new Error('The log database is closed.');
-    if (connection) return connection;
-    try {
-      connection = await openConnection(openDatabase);
-      return connection;
-    } finally {
-      onStatusChange(connection ? 'ready' : 'failed');
-    }
+    connection ??= await openConnection(openDatabase);
+    return connection;
   }
 
   return {

@@ -23,10 +23,10 @@ const COLUMNS = [
   'headingDeg',
 ] as const;
 
-const SELECT_SAMPLES = `SELECT ${COLUMNS.join()} FROM samples WHERE dataSetId = ?`;
+const SAMPLES_AFTER_CURSOR = 'samples WHERE dataSetId = ? AND (timeMs, id) > (?, ?)';
 
-function addIndexes(samples: LogSample[], startIndex: number): IndexedSample[] {
-  return samples.map((sample, offset) => Object.assign(sample, { index: startIndex + offset }));
+export function toSampleCursor({ index, timeMs, id }: IndexedSample): SampleCursor {
+  return { index, timeMs, id };
 }
 
 /** Rejects if the data set already has a sample with one of the ids. */
@@ -53,52 +53,50 @@ export async function findStoredSampleIds(
   return new Set(rows.map(({ id }) => id));
 }
 
+/** Reads at most `count` samples from `startIndex` on, skipping there from the earlier `cursor`. */
 export async function readSamplePage(
   executor: SqlExecutor,
   dataSetId: number,
-  startIndex: number,
-  count: number,
+  { cursor, startIndex, count }: { cursor: SampleCursor; startIndex: number; count: number },
 ): Promise<IndexedSample[]> {
   const samples = await executor.queryRows<LogSample>(
-    `${SELECT_SAMPLES} ORDER BY timeMs, id LIMIT ? OFFSET ?`,
-    [dataSetId, count, startIndex],
+    `SELECT ${COLUMNS.join()} FROM ${SAMPLES_AFTER_CURSOR} ORDER BY timeMs, id LIMIT ? OFFSET ?`,
+    [dataSetId, cursor.timeMs, cursor.id, count, startIndex - cursor.index - 1],
   );
-  return addIndexes(samples, startIndex);
+  return samples.map((sample, offset) => Object.assign(sample, { index: startIndex + offset }));
 }
 
+/** Counts the samples before `timeMs`, scanning only those after the earlier `cursor`. */
 export async function countSamplesBefore(
   executor: SqlExecutor,
   dataSetId: number,
-  timeMs: number,
+  { cursor, timeMs }: { cursor: SampleCursor; timeMs: number },
 ): Promise<number> {
   const [row] = await executor.queryRows<{ sampleCount: number }>(
-    'SELECT count(*) AS sampleCount FROM samples WHERE dataSetId = ? AND timeMs < ?',
-    [dataSetId, timeMs],
+    `SELECT count(*) AS sampleCount FROM ${SAMPLES_AFTER_CURSOR} AND timeMs < ?`,
+    [dataSetId, cursor.timeMs, cursor.id, timeMs],
   );
-  return row?.sampleCount ?? 0;
+  return cursor.index + 1 + (row?.sampleCount ?? 0);
 }
 
 /** Passes the samples after `startCursor` to `visitPage` in time order, one chunk at a time. */
 export async function visitSamplePages(
   executor: SqlExecutor,
   { dataSetId, sampleCount }: SampleRange,
-  visitPage: (samples: IndexedSample[]) => Promise<void> | void,
+  visitPage: (samples: IndexedSample[]) => Promise<void>,
   startCursor = START_CURSOR,
 ): Promise<SampleCursor> {
   let cursor = startCursor;
   while (cursor.index + 1 < sampleCount) {
     const startIndex = cursor.index + 1;
-    const samples = await executor.queryRows<LogSample>(
-      `${SELECT_SAMPLES} AND (timeMs, id) > (?, ?) ORDER BY timeMs, id LIMIT ?`,
-      [dataSetId, cursor.timeMs, cursor.id, Math.min(ROWS_PER_CHUNK, sampleCount - startIndex)],
-    );
-    const page = addIndexes(samples, startIndex);
+    const count = Math.min(ROWS_PER_CHUNK, sampleCount - startIndex);
+    const page = await readSamplePage(executor, dataSetId, { cursor, startIndex, count });
     const lastSample = page.at(-1);
     if (!lastSample) {
       throw new Error(`Data set ${dataSetId} has ${startIndex} samples; expected ${sampleCount}.`);
     }
     await visitPage(page);
-    cursor = { index: lastSample.index, timeMs: lastSample.timeMs, id: lastSample.id };
+    cursor = toSampleCursor(lastSample);
   }
   return cursor;
 }

@@ -4,7 +4,7 @@ import type { LogDatabase } from '../database/logDatabase';
 import { insertSamples } from '../database/sampleTable';
 import { findSession, saveSessions } from '../database/sessionTable';
 import type { SessionRecords } from '../logTypes';
-import { isOverviewDue, loadOverview } from '../review/loadOverview';
+import { isOverviewDue, loadOverview } from '../review/overviewCache';
 
 /**
  * Saves a batch of the recorder in one transaction. Every batch leaves a complete, closed session,

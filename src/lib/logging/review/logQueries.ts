@@ -3,7 +3,7 @@ import { listEpisodes } from '../database/episodeTable';
 import { countSamplesBefore, readSamplePage } from '../database/sampleTable';
 import { findSession, listSessions } from '../database/sessionTable';
 import type { IndexedSample, SessionDetail, SessionListItem } from '../logTypes';
-import { loadOverview } from './loadOverview';
+import { findSeekCursor, loadOverview } from './overviewCache';
 import { splitGraphSegments, splitRouteSegments } from '../sampleGaps';
 
 /** Each query rejects on a database error. Calling it again retries opening the database. */
@@ -19,7 +19,20 @@ export interface LogQueries {
 }
 
 export function createLogQueries(database: SqlExecutor): LogQueries {
+  async function getSamplePage(
+    sessionId: string,
+    startIndex: number,
+    count: number,
+  ): Promise<IndexedSample[]> {
+    const session = await findSession(database, sessionId);
+    if (!session) return [];
+    const { dataSetId } = session;
+    const cursor = await findSeekCursor(database, dataSetId, ({ index }) => index < startIndex);
+    return readSamplePage(database, dataSetId, { cursor, startIndex, count });
+  }
+
   return {
+    getSamplePage,
     listSessions: () => listSessions(database),
 
     async getSessionDetail(sessionId) {
@@ -34,17 +47,13 @@ export function createLogQueries(database: SqlExecutor): LogQueries {
       };
     },
 
-    async getSamplePage(sessionId, startIndex, count) {
-      const session = await findSession(database, sessionId);
-      return session ? readSamplePage(database, session.dataSetId, startIndex, count) : [];
-    },
-
     async findNearestSample(sessionId, timeMs) {
       const session = await findSession(database, sessionId);
       if (!session) return null;
-      const earlierCount = await countSamplesBefore(database, session.dataSetId, timeMs);
-      const startIndex = Math.max(0, earlierCount - 1);
-      const [first, second] = await readSamplePage(database, session.dataSetId, startIndex, 2);
+      const { dataSetId } = session;
+      const cursor = await findSeekCursor(database, dataSetId, (seek) => seek.timeMs < timeMs);
+      const earlierCount = await countSamplesBefore(database, dataSetId, { cursor, timeMs });
+      const [first, second] = await getSamplePage(sessionId, Math.max(0, earlierCount - 1), 2);
       if (!first) return null;
       return second && second.timeMs - timeMs < timeMs - first.timeMs ? second : first;
     },
