@@ -115,7 +115,7 @@ describe('the mount angle', () => {
 
   it('can be set by hand', async () => {
     const app = await openCalibrateScreen();
-    fireEvent(screen.getByLabelText('Screen faces'), 'valueChange', 75);
+    fireEvent(screen.getByLabelText('Screen faces'), 'change', 15);
     await app.advanceTime(0);
     expect(screen.getByText('15° right')).toBeVisible();
     expect(screen.getByText('Set by hand')).toBeVisible();

@@ -37,8 +37,20 @@ export function CabDrawing({ mountYawDeg }: CabDrawingProps): ReactElement {
 function CabBody({ color }: { color: string }): ReactElement {
   return (
     <G>
-      <Rect x={-108} y={-20} width={216} height={50} rx={9} fill={DRAWING_PALETTE.dashboard} />
-      <Rect x={-122} y={66} width={244} height={10} rx={5} fill={DRAWING_PALETTE.seat} />
+      <Rect
+        transform="translate(-108 -20)"
+        width={216}
+        height={50}
+        rx={9}
+        fill={DRAWING_PALETTE.dashboard}
+      />
+      <Rect
+        transform="translate(-122 66)"
+        width={244}
+        height={10}
+        rx={5}
+        fill={DRAWING_PALETTE.seat}
+      />
       <Path d="M-86 0H86l6 36q8 6 8 18V190H-100V54q0-12 8-18z" fill={color} />
       <Path
         d="M-50 0l-4 28M50 0l4 28"
@@ -47,7 +59,13 @@ function CabBody({ color }: { color: string }): ReactElement {
         strokeLinecap="round"
       />
       <Path d="M-90 62H90V190H-90z" fill={DRAWING_PALETTE.cabFloor} />
-      <Rect x={-12} y={84} width={24} height={96} rx={7} fill={DRAWING_PALETTE.dashboard} />
+      <Rect
+        transform="translate(-12 84)"
+        width={24}
+        height={96}
+        rx={7}
+        fill={DRAWING_PALETTE.dashboard}
+      />
       <Circle cy={132} r={5} fill={DRAWING_PALETTE.seatBack} />
       <Path d="M-90 60H90V94Q0 84-90 94z" fill={DRAWING_PALETTE.dashboard} />
       <Path d="M-84 48Q0 30 84 48l6 20Q0 54-90 68z" fill={DRAWING_PALETTE.glass} />
@@ -58,15 +76,33 @@ function CabBody({ color }: { color: string }): ReactElement {
 function Seat({ x }: { x: number }): ReactElement {
   return (
     <G transform={`translate(${x} 122)`}>
-      <Rect x={-27} width={54} height={50} rx={12} fill={DRAWING_PALETTE.seat} />
+      <Rect
+        transform="translate(-27 0)"
+        width={54}
+        height={50}
+        rx={12}
+        fill={DRAWING_PALETTE.seat}
+      />
       <Path
         d="M-14 6V38M14 6V38"
         stroke={DRAWING_PALETTE.dashboard}
         strokeWidth={1.5}
         strokeLinecap="round"
       />
-      <Rect x={-29} y={40} width={58} height={17} rx={8} fill={DRAWING_PALETTE.seatBack} />
-      <Rect x={-13} y={50} width={26} height={11} rx={5} fill={DRAWING_PALETTE.dashboard} />
+      <Rect
+        transform="translate(-29 40)"
+        width={58}
+        height={17}
+        rx={8}
+        fill={DRAWING_PALETTE.seatBack}
+      />
+      <Rect
+        transform="translate(-13 50)"
+        width={26}
+        height={11}
+        rx={5}
+        fill={DRAWING_PALETTE.dashboard}
+      />
     </G>
   );
 }
@@ -74,8 +110,14 @@ function Seat({ x }: { x: number }): ReactElement {
 function SteeringWheel({ x }: { x: number }): ReactElement {
   return (
     <G transform={`translate(${x} 104)`}>
-      <Rect x={-20} y={-29} width={40} height={14} rx={7} fill={DRAWING_PALETTE.seat} />
-      <Rect x={-5} y={-16} width={10} height={16} fill={DRAWING_PALETTE.seat} />
+      <Rect
+        transform="translate(-20 -29)"
+        width={40}
+        height={14}
+        rx={7}
+        fill={DRAWING_PALETTE.seat}
+      />
+      <Rect transform="translate(-5 -16)" width={10} height={16} fill={DRAWING_PALETTE.seat} />
       <Ellipse
         rx={21}
         ry={8}
@@ -107,8 +149,14 @@ function Phone({ mountYawDeg }: CabDrawingProps): ReactElement {
     <G transform={`translate(0 ${PHONE_Y}) rotate(${-mountYawDeg})`}>
       <Path d="M-19 4H19L36 78Q0 92-36 78z" fill={colors.accent} fillOpacity={0.22} />
       <Path d="M0 4V85" stroke={colors.accent} strokeWidth={2} strokeLinecap="round" />
-      <Rect x={-6} y={-11} width={12} height={9} rx={3} fill={DRAWING_PALETTE.steeringWheel} />
-      <Rect x={-23} y={-4} width={46} height={8} rx={4} fill={colors.textMain} />
+      <Rect
+        transform="translate(-6 -11)"
+        width={12}
+        height={9}
+        rx={3}
+        fill={DRAWING_PALETTE.steeringWheel}
+      />
+      <Rect transform="translate(-23 -4)" width={46} height={8} rx={4} fill={colors.textMain} />
       <Path d="M-18 4H18" stroke={colors.accent} strokeWidth={3} strokeLinecap="round" />
     </G>
   );

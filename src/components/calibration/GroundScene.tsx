@@ -60,7 +60,12 @@ export function GroundScene({
         <Path d={FAR_RIDGE_PATH} fill={DRAWING_PALETTE.farRidge} />
         <Path d={NEAR_RIDGE_PATH} fill={DRAWING_PALETTE.nearRidge} />
         <G transform={`translate(${SCENE_WIDTH / 2} ${GROUND_Y}) rotate(${-slopeDeg})`}>
-          <Rect x={-200} width={400} height={80} fill={DRAWING_PALETTE.ground} />
+          <Rect
+            transform="translate(-200 0)"
+            width={400}
+            height={80}
+            fill={DRAWING_PALETTE.ground}
+          />
           <Path
             d={STONES_PATH}
             stroke={DRAWING_PALETTE.stone}

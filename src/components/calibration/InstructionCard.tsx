@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { NumberedStep } from '../guide/NumberedStep';
 
 interface InstructionCardProps {
   drawing: ReactNode;
@@ -15,29 +15,14 @@ export function InstructionCard({ drawing, instructions }: InstructionCardProps)
     <Card style={styles.card}>
       {drawing}
       {instructions.map((instruction, index) => (
-        <View key={instruction} accessible style={styles.row}>
-          <View style={styles.badge}>
-            <AppText variant="controlSmall" color={colors.accent}>
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText style={styles.instruction}>{instruction}</AppText>
-        </View>
+        <NumberedStep key={instruction} stepNumber={index + 1}>
+          <AppText>{instruction}</AppText>
+        </NumberedStep>
       ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: sizes.iconLarge,
-    minHeight: sizes.iconLarge,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentSurface,
-  },
-  instruction: { flex: 1 },
+  card: { flexGrow: 1 },
 });

@@ -17,7 +17,13 @@ export function LevelGroundDrawing(): ReactElement {
 function SpiritLevel(): ReactElement {
   return (
     <G transform="translate(0 17)" stroke={colors.accent} strokeWidth={1.2}>
-      <Rect x={-38} y={-7} width={76} height={14} rx={7} fill={colors.accentSurface} />
+      <Rect
+        transform="translate(-38 -7)"
+        width={76}
+        height={14}
+        rx={7}
+        fill={colors.accentSurface}
+      />
       <Path d="M-11-7V7M11-7V7" />
       <Ellipse rx={7} ry={3.5} fill={colors.accent} />
     </G>
@@ -31,21 +37,26 @@ function MountedPhoneCallout(): ReactElement {
       <Circle r={32} fill={colors.card} />
       <Path d="M-24 21Q0 15 24 21A32 32 0 0 1-24 21z" fill={DRAWING_PALETTE.dashboard} />
       <Path d="M0 10V20M-7 21H7" stroke={DRAWING_PALETTE.steeringWheel} strokeWidth={4} />
-      <Rect x={-14} y={-9} width={28} height={10} rx={2} fill={DRAWING_PALETTE.steeringWheel} />
       <Rect
-        x={-10}
-        y={-23}
+        transform="translate(-14 -9)"
+        width={28}
+        height={10}
+        rx={2}
+        fill={DRAWING_PALETTE.steeringWheel}
+      />
+      <Rect
+        transform="translate(-10 -23)"
         width={20}
         height={36}
         rx={4}
-        fill={colors.canvas}
+        fill={colors.accentSurface}
         stroke={colors.textMain}
         strokeWidth={1.4}
       />
       <G fill="none" stroke={colors.accent} strokeWidth={1.2}>
-        <Circle cy={-12} r={5} />
-        <Circle cy={2} r={5} />
-        <Path d="M-5-12H5M-5 2H5" />
+        <Circle cy={-6} r={4} />
+        <Path d="M-6.5-6h3M3.5-6h3M0-12.5v3M0-2.5v3" />
+        <Path d="M-2.5-19.5h5M-3.5 9.5h7" stroke={colors.textMain} />
         <Circle r={32} />
       </G>
     </G>

@@ -26,16 +26,15 @@ export function MountAngleCard(): ReactElement {
         first={<CabDrawing mountYawDeg={mountYawDeg} />}
         second={
           <>
-            {/* The slider takes a value of 0 for no value, so its scale starts at the left end. */}
             <SliderRow
               label="Screen faces"
-              value={mountYawDeg + MAX_MANUAL_YAW_DEG}
+              value={mountYawDeg}
               valueText={describeMountYaw(mountYawDeg)}
-              min={0}
-              max={2 * MAX_MANUAL_YAW_DEG}
+              min={-MAX_MANUAL_YAW_DEG}
+              max={MAX_MANUAL_YAW_DEG}
               step={1}
               disabled={calibration === null}
-              onChange={(sliderValue) => setMountYaw(sliderValue - MAX_MANUAL_YAW_DEG)}
+              onChange={setMountYaw}
             />
             <MountAngleStatus />
             {calibration !== null && calibration.mountYawSource !== 'default' && (

@@ -18,7 +18,7 @@ export interface AngleFilterState extends SpikeFilterState {
   smoothedDeg: number;
 }
 
-export function computeSmoothingFactor(sensitivity: number): number {
+function computeSmoothingFactor(sensitivity: number): number {
   return 0.05 + 0.09 * (sensitivity - 1);
 }
 

@@ -5,7 +5,7 @@ import type { Controller } from '../runtime/Controller';
 const STALL_NOTICE: Notice = {
   id: 'sensorStalled',
   tone: 'error',
-  title: 'No reading, no alarms',
+  title: 'No tilt reading',
   message:
     'The motion sensor has stopped, so no new alarm can sound. If the reading doesn’t come back, close Sidehill and open it again.',
 };

@@ -2,7 +2,7 @@ import type { Clock } from '../../services/Clock';
 import type { Controller } from '../runtime/Controller';
 import { STALL_TIMEOUT_MS } from './tiltState';
 
-export interface StallWatchdog extends Controller {
+interface StallWatchdog extends Controller {
   restartTimeout: () => void;
 }
 

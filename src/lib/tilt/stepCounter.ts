@@ -1,7 +1,7 @@
 import { STALL_TIMEOUT_MS, TILT_STEP_MS } from './tiltState';
 
 /** Returns how many steps of `TILT_STEP_MS` the sample taken at `timestampSec` completes. */
-export type CountDueSteps = (timestampSec: number) => number;
+type CountDueSteps = (timestampSec: number) => number;
 
 /** Divides sensor time into steps on a fixed grid, so the step rate is the same at any sensor rate. */
 export function createStepCounter(): CountDueSteps {

@@ -11,7 +11,7 @@ import { computeTiltAngles, getRollSign } from './tiltAngles';
 import type { TiltMode } from './tiltState';
 import { subscribeUpVector } from './upVectorSource';
 
-export interface TiltPipelineOptions {
+interface TiltPipelineOptions {
   mode: TiltMode;
   usesMotionCorrection: boolean;
 }
