@@ -115,7 +115,8 @@ describe('the mount angle', () => {
 
   it('can be set by hand', async () => {
     const app = await openCalibrateScreen();
-    fireEvent(screen.getByLabelText('Screen faces'), 'change', 15);
+    const stepIndex = 75;
+    fireEvent(screen.getByLabelText('Screen faces'), 'valueChange', stepIndex);
     await app.advanceTime(0);
     expect(screen.getByText('15° right')).toBeVisible();
     expect(screen.getByText('Set by hand')).toBeVisible();

@@ -50,7 +50,8 @@ describe('the Sensors screen', () => {
     ['Spike threshold', 'spikeThresholdDeg'],
   ])('saves the "%s" slider', async (label, settingKey) => {
     const app = await renderApp({ initialUrl: SENSORS_URL });
-    fireEvent(screen.getByLabelText(label), 'change', 3);
+    const stepIndex = 2;
+    fireEvent(screen.getByLabelText(label), 'valueChange', stepIndex);
     expect(app.stores.settings.getState()[settingKey]).toBe(3);
   });
 
