@@ -25,9 +25,9 @@ describe('date formatters', () => {
     expect(formatDateAndTime(MORNING_EPOCH_MS, MORNING_EPOCH_MS)).toBe('Sat 9 Jan, 08:04');
   });
 
-  it('includes any other year', () => {
+  it('shows any other year instead of the weekday', () => {
     const nowEpochMs = Date.parse('2028-01-01T00:00:00');
 
-    expect(formatDateAndTime(MORNING_EPOCH_MS, nowEpochMs)).toBe('Sat 9 Jan 2027, 08:04');
+    expect(formatDateAndTime(MORNING_EPOCH_MS, nowEpochMs)).toBe('9 Jan 2027, 08:04');
   });
 });

@@ -21,11 +21,12 @@ export function formatDayAndMonth(epochMs: number): string {
   return [date.getDate(), MONTH_NAMES[date.getMonth()]].join(' ');
 }
 
-/** Formats as "Sat 9 Jan, 10:42". The year is added unless `nowEpochMs` lies in the same year. */
+/** Formats as "Sat 9 Jan, 10:42" in the year of `nowEpochMs`, or else as "9 Jan 2027, 10:42". */
 export function formatDateAndTime(epochMs: number, nowEpochMs: number): string {
   const date = new Date(epochMs);
-  const dateParts = [WEEKDAY_NAMES[date.getDay()], formatDayAndMonth(epochMs)];
-  const year = date.getFullYear();
-  if (year !== new Date(nowEpochMs).getFullYear()) dateParts.push(String(year));
+  const dateParts =
+    date.getFullYear() === new Date(nowEpochMs).getFullYear()
+      ? [WEEKDAY_NAMES[date.getDay()], formatDayAndMonth(epochMs)]
+      : [formatDayAndMonth(epochMs), date.getFullYear()];
   return `${dateParts.join(' ')}, ${formatTime(epochMs)}`;
 }

@@ -67,8 +67,9 @@ function EmptyLog(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  // Each column's right padding holds its scroll indicator, and the last one lies in the gutter.
+  columns: { flex: 1, flexDirection: 'row', marginRight: -spacing.md },
   list: { flex: 1 },
-  sideColumn: { flexGrow: 0, width: '44%' },
-  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  sideColumn: { flexGrow: 0, width: '45%' },
+  content: { flexGrow: 1, gap: spacing.md, paddingRight: spacing.md, paddingBottom: spacing.lg },
 });

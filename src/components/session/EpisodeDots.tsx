@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
 import { ALARM_LEVEL_STYLES } from '../../constants/alarmLevelStyles';
 import type { LogEpisode } from '../../lib/logging/logTypes';
-import { createDotsPath, type PathPoint } from '../../lib/sessionReview/svgPaths';
+import type { PathPoint } from '../../lib/sessionReview/svgPaths';
+import { Dots } from './SvgMarks';
 
 const DRAW_ORDER = ['warning', 'danger'] as const;
 const DOT_RADIUS = 3;
@@ -20,16 +21,14 @@ export function EpisodeDots<Episode extends LogEpisode>({
 }: EpisodeDotsProps<Episode>): ReactElement {
   return (
     <G>
-      {DRAW_ORDER.map((level) => {
-        const centers = episodes.filter((episode) => episode.level === level).map(computeCenter);
-        return (
-          <Path
-            key={level}
-            d={createDotsPath(centers, DOT_RADIUS)}
-            fill={ALARM_LEVEL_STYLES[level].color}
-          />
-        );
-      })}
+      {DRAW_ORDER.map((level) => (
+        <Dots
+          key={level}
+          centers={episodes.filter((episode) => episode.level === level).map(computeCenter)}
+          radius={DOT_RADIUS}
+          color={ALARM_LEVEL_STYLES[level].color}
+        />
+      ))}
     </G>
   );
 }

@@ -71,6 +71,11 @@ export function GraphCard({ minHeight, ...graphProps }: GraphCardProps): ReactEl
       >
         {size && <TiltGraph {...graphProps} size={size} />}
       </View>
+      {moments.length === 1 && (
+        <AppText variant="hint" color={colors.textSecondary} style={styles.hint}>
+          Only one sample, so there is no line to draw.
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -86,6 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   time: { fontVariant: ['tabular-nums'] },
+  hint: { textAlign: 'center' },
   // The graph has margins of its own.
   graph: { flexGrow: 1, marginHorizontal: -spacing.sm },
 });

@@ -20,7 +20,7 @@ export function NoSamplesCard({ isRecording }: NoSamplesCardProps): ReactElement
         <EmptyPanel
           icon="pulse-outline"
           title="No samples in this session"
-          message="Recording stopped before the tilt sensor gave a reading."
+          message="Recording ended before a sample was saved."
         />
       )}
     </Card>

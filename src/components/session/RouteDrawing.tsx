@@ -1,6 +1,6 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
 import { useSettings } from '../../hooks/useSettings';
@@ -8,12 +8,8 @@ import type { SessionDetail } from '../../lib/logging/logTypes';
 import { hasPosition } from '../../lib/sessionReview/moments';
 import type { RouteProjection } from '../../lib/sessionReview/routeProjection';
 import { listSegmentGaps, splitSegmentByLevel } from '../../lib/sessionReview/routeSections';
-import {
-  createDotsPath,
-  createPolylinesPath,
-  getIsolatedPoints,
-} from '../../lib/sessionReview/svgPaths';
 import { EpisodeDots } from './EpisodeDots';
+import { Polylines } from './SvgMarks';
 
 const LINE_WIDTH = 3.5;
 /** In drawing order: where the route crosses itself, the higher level is on top. */
@@ -37,30 +33,22 @@ export function RouteDrawing({
   const gapLines = listSegmentGaps(routeSegments).map((gap) => gap.map(projectPosition));
   return (
     <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
-      <Path
-        d={createPolylinesPath(gapLines)}
-        fill="none"
-        stroke={colors.textMuted}
+      <Polylines
+        polylines={gapLines}
+        color={colors.textMuted}
+        strokeWidth={1}
         strokeDasharray="2 3"
       />
-      {LEVEL_LAYERS.map(({ level, color }) => {
-        const polylines = sections
-          .filter((section) => section.level === level)
-          .map(({ points }) => points.map(projectPosition));
-        return (
-          <Fragment key={level}>
-            <Path
-              d={createPolylinesPath(polylines)}
-              fill="none"
-              stroke={color}
-              strokeWidth={LINE_WIDTH}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-            <Path d={createDotsPath(getIsolatedPoints(polylines), LINE_WIDTH / 2)} fill={color} />
-          </Fragment>
-        );
-      })}
+      {LEVEL_LAYERS.map(({ level, color }) => (
+        <Polylines
+          key={level}
+          polylines={sections
+            .filter((section) => section.level === level)
+            .map(({ points }) => points.map(projectPosition))}
+          color={color}
+          strokeWidth={LINE_WIDTH}
+        />
+      ))}
       <EpisodeDots episodes={episodes.filter(hasPosition)} computeCenter={projectPosition} />
     </Svg>
   );

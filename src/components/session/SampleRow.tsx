@@ -12,9 +12,6 @@ import {
 import { AppText } from '../common/AppText';
 import { TableBand } from './TableBand';
 
-/** The second line has smaller text, so its columns are narrower. */
-const OVERFLOW_WIDTH_RATIO = 0.72;
-
 interface SampleHeaderRowProps {
   layout: SampleRowLayout;
 }
@@ -96,7 +93,7 @@ function RowCells({
               key={column.label}
               variant={overflowVariant}
               color={colors.textSecondary}
-              style={{ minWidth: OVERFLOW_WIDTH_RATIO * column.minWidth, textAlign: 'right' }}
+              style={[styles.overflowCell, { minWidth: column.minWidth }]}
             >
               {getText(column)}
             </AppText>
@@ -111,10 +108,6 @@ const styles = StyleSheet.create({
   header: { backgroundColor: colors.raised },
   selected: { backgroundColor: colors.accentSurface },
   line: { flexDirection: 'row' },
-  overflowLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.xs,
-  },
+  overflowLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  overflowCell: { paddingLeft: spacing.xs, textAlign: 'right' },
 });

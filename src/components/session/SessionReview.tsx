@@ -42,6 +42,7 @@ export function SessionReview({ detail, size }: SessionReviewProps): ReactElemen
       keyExtractor={(sample) => String(sample.index)}
       stickySectionHeadersEnabled
       windowSize={LIST_WINDOW_SIZE}
+      style={styles.list}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View>
@@ -78,6 +79,8 @@ export function SessionReview({ detail, size }: SessionReviewProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
+  // Moves the scroll indicator off the cards and into the gutter.
+  list: { marginRight: -spacing.md },
+  content: { paddingRight: spacing.md, paddingBottom: spacing.lg },
   overview: { gap: spacing.md, paddingBottom: spacing.md },
 });

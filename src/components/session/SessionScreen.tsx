@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 
 import { useAppRuntime } from '../../hooks/useAppRuntime';
@@ -12,7 +12,8 @@ import { LoadedSessionScreen } from './LoadedSessionScreen';
 const PLACEHOLDER_HEIGHTS = [76, 250, 230, 140];
 
 export function SessionScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  // useLocalSearchParams decodes a second time, which would corrupt a restored id that holds "%".
+  const { id } = useRoute().params as { id: string };
   const { getSessionDetail } = useAppRuntime().controllers.logging;
   const loadDetail = useCallback(() => getSessionDetail(id), [getSessionDetail, id]);
   const [query, retryQuery] = useLogQuery(loadDetail, id);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSetting } from '../../hooks/useSettings';
 import { LOG_INTERVALS_SEC } from '../../lib/settings/settingsSchema';
@@ -9,12 +10,12 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { ScreenContainer } from '../common/ScreenContainer';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { RadioRow } from '../common/SettingRow';
 import { GuideButton } from '../guide/GuideButton';
 import { LoggedFieldsCard } from './LoggedFieldsCard';
 
 const SECONDS_PER_HOUR = 3600;
-const INTERVAL_OPTIONS = LOG_INTERVALS_SEC.map((value) => ({ value, label: `${value} s` }));
+const MIN_OPTION_WIDTH = 220;
 
 export function LoggingSettingsScreen(): ReactElement {
   const [intervalSec, setIntervalSec] = useSetting('logIntervalSec');
@@ -22,15 +23,21 @@ export function LoggingSettingsScreen(): ReactElement {
   return (
     <ScreenContainer title="Logging" headerAction={<GuideButton pageId="logging" />}>
       <Card heading="Frequency">
-        <SegmentedControl
-          label="Log a sample every"
-          options={INTERVAL_OPTIONS}
-          value={intervalSec}
-          onChange={setIntervalSec}
-        />
-        <AppText variant="hint" color={colors.textSecondary}>
-          {`${formatCount(SECONDS_PER_HOUR / intervalSec, 'sample')} an hour. A short interval draws a finer graph and route. A long one makes smaller files.`}
+        <AppText color={colors.textSecondary}>
+          A short interval draws a finer graph and route. A long one makes smaller files.
         </AppText>
+        <View role="radiogroup" aria-label="Logging frequency" style={styles.options}>
+          {LOG_INTERVALS_SEC.map((optionSec) => (
+            <View key={optionSec} style={styles.option}>
+              <RadioRow
+                label={`Every ${optionSec} s`}
+                hint={`${formatCount(SECONDS_PER_HOUR / optionSec, 'sample')} an hour`}
+                isSelected={optionSec === intervalSec}
+                onSelect={() => setIntervalSec(optionSec)}
+              />
+            </View>
+          ))}
+        </View>
         {isRecording && (
           <NoticeBanner
             tone="info"
@@ -43,3 +50,8 @@ export function LoggingSettingsScreen(): ReactElement {
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: { flexGrow: 1, flexBasis: MIN_OPTION_WIDTH },
+});

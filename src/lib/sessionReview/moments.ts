@@ -16,12 +16,12 @@ export function getEpisodeMoment(episode: LogEpisode): Moment {
   return { episodeId: id, timeMs: peakAtMs, pitchDeg, rollDeg, lat, lon };
 }
 
-/** Returns the moments of a session in time order. */
+/** Returns the moments of a session in time order. A peak precedes a sample of the same time. */
 export function listMoments({
   graphSegments,
   episodes,
 }: Pick<SessionDetail, 'graphSegments' | 'episodes'>): Moment[] {
-  return [...graphSegments.flat(), ...episodes.map(getEpisodeMoment)].sort(
+  return [...episodes.map(getEpisodeMoment), ...graphSegments.flat()].sort(
     (first, second) => first.timeMs - second.timeMs,
   );
 }

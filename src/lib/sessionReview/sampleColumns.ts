@@ -20,27 +20,27 @@ export interface SampleColumn {
 }
 
 export const SAMPLE_COLUMNS: readonly SampleColumn[] = [
-  { label: 'Time', minWidth: 62, formatCell: ({ timeMs }) => formatTimeWithSeconds(timeMs) },
-  { label: 'Pitch', minWidth: 48, formatCell: ({ pitchDeg }) => formatDegrees(pitchDeg) },
-  { label: 'Roll', minWidth: 54, formatCell: ({ rollDeg }) => formatDegrees(rollDeg) },
-  { label: 'Grade', minWidth: 52, formatCell: ({ pitchDeg }) => formatGrade(pitchDeg) },
+  { label: 'Time', minWidth: 54, formatCell: ({ timeMs }) => formatTimeWithSeconds(timeMs) },
+  { label: 'Pitch', minWidth: 47, formatCell: ({ pitchDeg }) => formatDegrees(pitchDeg) },
+  { label: 'Roll', minWidth: 47, formatCell: ({ rollDeg }) => formatDegrees(rollDeg) },
+  { label: 'Grade', minWidth: 44, formatCell: ({ pitchDeg }) => formatGrade(pitchDeg) },
   {
     label: 'Elevation',
     abbreviation: 'Elev.',
-    minWidth: 68,
+    minWidth: 59,
     formatCell: ({ elevationM }, unit) => joinQuantity(formatElevation(elevationM, unit)),
   },
   {
     label: 'Heading',
     abbreviation: 'Hdg',
-    minWidth: 42,
+    minWidth: 35,
     formatCell: ({ headingDeg }) =>
       formatHeading(headingDeg === null ? null : { headingDeg, north: 'true' }).value,
   },
-  { label: 'Latitude', minWidth: 100, formatCell: ({ lat }) => joinQuantity(formatLatitude(lat)) },
+  { label: 'Latitude', minWidth: 78, formatCell: ({ lat }) => joinQuantity(formatLatitude(lat)) },
   {
     label: 'Longitude',
-    minWidth: 112,
+    minWidth: 86,
     formatCell: ({ lon }) => joinQuantity(formatLongitude(lon)),
   },
 ];

@@ -14,7 +14,7 @@ export function createPolylinesPath(polylines: readonly PathPoint[][]): string {
 }
 
 /** Returns the points that `createPolylinesPath` omits. */
-export function getIsolatedPoints<Point>(polylines: readonly Point[][]): Point[] {
+export function getIsolatedPoints(polylines: readonly PathPoint[][]): PathPoint[] {
   return polylines.filter((points) => points.length === 1).flat();
 }
 
