@@ -1,0 +1,90 @@
+import type { VectorSample } from '../../services/MotionSource';
+import type { Vector3 } from '../../services/types';
+import { applyGpsSpeed } from './applyGpsSpeed';
+import { applyAccelerometerSample, applyGyroscopeSample } from './applySamples';
+import { hasDiverged } from './divergence';
+import { applyMountYaw, getUpVector } from './filterState';
+import { integrateRotation } from './motionModel';
+import { blendMountYawDeg, getConvergedMountYawDeg, releaseMountYaw } from './mountYawLearning';
+import { areSensorsCurrent, hasGap, isUsableSample, type NewestSamples } from './sampleTiming';
+import { createTiltFilter, hasWarmedUp, type TiltFilter } from './tiltFilter';
+
+/** The lag of the default smoothing. A longer prediction would overshoot on every bump. */
+const MAX_LEAD_SEC = 0.05;
+
+const APPLY_SAMPLE = { accelerometer: applyAccelerometerSample, gyroscope: applyGyroscopeSample };
+
+export interface MotionCorrectionOptions {
+  /** The calibration's mount angle. Learning starts from it. */
+  mountYawDeg: number;
+  shouldLearnMountYaw: boolean;
+}
+
+/**
+ * Every input vector is in the mount frame: the vehicle frame of the calibration with a
+ * `mountYawDeg` of 0. Storing a learned angle therefore changes no input and needs no restart.
+ */
+export interface MotionCorrection {
+  addAccelerometerSample: (sample: VectorSample) => void;
+  addGyroscopeSample: (sample: VectorSample) => void;
+  /** Takes the unit up vector of the phone's fused attitude. */
+  addFusedUp: (sample: VectorSample) => void;
+  /** Takes the speed of a GPS fix, once, when the fix arrives. */
+  addSpeed: (speedMps: number) => void;
+  /**
+   * Returns the unit up vector in the vehicle frame, or null before the first fused attitude.
+   * The vector leads the newest sample, to cancel `smoothingLagSec` of later smoothing.
+   */
+  getUp: (smoothingLagSec: number) => Vector3 | null;
+  /** Returns the value to store as `mountYawDeg`, or null until learning has converged. */
+  getLearnedMountYawDeg: () => number | null;
+}
+
+/** Runs the tilt filter while it can be trusted, and otherwise restarts from the fused attitude. */
+export function createMotionCorrection(options: MotionCorrectionOptions): MotionCorrection {
+  const samples: Partial<NewestSamples> = {};
+  let filter: TiltFilter | null = null;
+  let learnedYawDeg: number | null = null;
+
+  function getStoredYawDeg(): number {
+    return learnedYawDeg ?? options.mountYawDeg;
+  }
+
+  function addInertialSample(sensor: keyof typeof APPLY_SAMPLE, sample: VectorSample): void {
+    if (!isUsableSample(sample, samples[sensor])) return;
+    samples[sensor] = sample;
+    if (filter && hasGap(filter[sensor].newestSample, sample)) filter = null;
+    if (filter) filter = APPLY_SAMPLE[sensor](filter, sample);
+    if (filter && hasDiverged(filter, getStoredYawDeg())) filter = null;
+    if (!filter && areSensorsCurrent(samples))
+      filter = createTiltFilter(samples, getStoredYawDeg());
+  }
+
+  return {
+    addAccelerometerSample: (sample) => addInertialSample('accelerometer', sample),
+    addGyroscopeSample: (sample) => addInertialSample('gyroscope', sample),
+    addFusedUp(sample) {
+      if (isUsableSample(sample, samples.fusedUp)) samples.fusedUp = sample;
+    },
+    addSpeed(speedMps) {
+      if (!filter || !areSensorsCurrent(samples) || !Number.isFinite(speedMps)) return;
+      filter = applyGpsSpeed(filter, speedMps);
+      if (!options.shouldLearnMountYaw) return;
+      filter = { ...filter, estimate: releaseMountYaw(filter.estimate, speedMps) };
+      learnedYawDeg ??= getConvergedMountYawDeg(filter.estimate);
+    },
+    getUp(smoothingLagSec) {
+      if (filter && hasWarmedUp(filter) && areSensorsCurrent(samples)) {
+        return predictUp(filter, Math.min(smoothingLagSec, MAX_LEAD_SEC), getStoredYawDeg());
+      }
+      return samples.fusedUp ? applyMountYaw(samples.fusedUp.vector, getStoredYawDeg()) : null;
+    },
+    getLearnedMountYawDeg: () => learnedYawDeg,
+  };
+}
+
+function predictUp(filter: TiltFilter, leadSec: number, storedYawDeg: number): Vector3 {
+  const { estimate, gyroscope } = filter;
+  const state = integrateRotation(estimate.state, gyroscope.newestSample.vector, leadSec);
+  return applyMountYaw(getUpVector(state), blendMountYawDeg(estimate, storedYawDeg));
+}

@@ -1,0 +1,19 @@
+import type { TiltFilter } from './tiltFilter';
+
+/** Longer than a skid or a drop off a ledge, and short enough to follow a phone put back by hand. */
+const MAX_AXLE_DISAGREEMENT_SEC = 1.5;
+/** Reflected signals spoil a few fixes in a row. More than that are not the receiver's fault. */
+const MAX_SPEED_OUTLIER_COUNT = 3;
+/** An estimate further than this from the stored angle has mistaken reversing for going forward. */
+const MAX_MOUNT_YAW_CHANGE_DEG = 75;
+
+/** Returns whether the filter can no longer be trusted and must start again. */
+export function hasDiverged(filter: TiltFilter, storedYawDeg: number): boolean {
+  const { state } = filter.estimate;
+  return (
+    !Object.values(state).every(Number.isFinite) ||
+    filter.axleDisagreementSec > MAX_AXLE_DISAGREEMENT_SEC ||
+    filter.speedOutlierCount > MAX_SPEED_OUTLIER_COUNT ||
+    Math.abs(state.mountYawDeg - storedYawDeg) > MAX_MOUNT_YAW_CHANGE_DEG
+  );
+}

@@ -1,0 +1,69 @@
+import { composeRotation, multiplyRotations, rotateVector } from '../../../dev/simulator/rotations';
+import {
+  computeRamp,
+  createBodyState,
+  createLearningCorrection,
+  driveWindingRoad,
+  feedSamples,
+  measurePeakErrorDeg,
+  recordMotion,
+  replaceSpeeds,
+  type Motion,
+  type MotionSample,
+} from '../../../tests/support/phoneMotion';
+import { addVectors } from '../../utils/vectors';
+
+const LIFT_SEC = 15;
+const PUT_BACK_SEC = 22;
+
+/** Takes 1 s to bring the phone half a metre toward the driver and turn it, and 1 s to return it. */
+function addLiftOut(vehicleMotion: Motion): Motion {
+  const getReach = (timeSec: number) =>
+    computeRamp(timeSec, LIFT_SEC, LIFT_SEC + 1) -
+    computeRamp(timeSec, PUT_BACK_SEC - 1, PUT_BACK_SEC);
+  return (timeSec) => {
+    const { bodyToWorld, velocityMps } = vehicleMotion(timeSec);
+    const reach = getReach(timeSec);
+    const handMps = (0.3 * (reach - getReach(timeSec - 0.1))) / 0.1;
+    const handTurn = composeRotation(['z', 50 * reach], ['y', 45 * reach], ['x', 20 * reach]);
+    return {
+      bodyToWorld: multiplyRotations(bodyToWorld, handTurn),
+      velocityMps: addVectors(
+        velocityMps,
+        rotateVector(bodyToWorld, [-handMps, handMps, -handMps]),
+      ),
+    };
+  };
+}
+
+describe.each([
+  ['with GPS', (samples: MotionSample[]) => samples],
+  ['without GPS', (samples: MotionSample[]) => replaceSpeeds(samples, null)],
+])('a phone in the hand, %s', (_condition, prepareSamples) => {
+  it.each(['pitchDeg', 'rollDeg'])(
+    'settles within 0.5° in 1 s after a 40° change of %s',
+    (axis) => {
+      const samples = recordMotion(
+        (timeSec) => createBodyState({ [axis]: 40 * computeRamp(timeSec, 10, 10.5) }),
+        20,
+      );
+      expect(measurePeakErrorDeg(prepareSamples(samples), 11.5)).toBeLessThan(0.5);
+    },
+  );
+
+  it.each([0, 3, 15])('recovers in 3 s when lifted out and put back at %d m/s', (speedMps) => {
+    const samples = recordMotion(
+      addLiftOut(() => createBodyState({ rollDeg: 10, speedMps })),
+      35,
+    );
+    expect(measurePeakErrorDeg(prepareSamples(samples), PUT_BACK_SEC + 3)).toBeLessThan(1);
+  });
+});
+
+describe('a phone lifted out on a winding road', () => {
+  it('learns the angle of the mount and not that of the hand', () => {
+    const correction = createLearningCorrection();
+    feedSamples(correction, recordMotion(addLiftOut(driveWindingRoad), 90));
+    expect(Math.abs(correction.getLearnedMountYawDeg() ?? NaN)).toBeLessThan(2);
+  });
+});

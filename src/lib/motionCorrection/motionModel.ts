@@ -1,0 +1,71 @@
+import type { Vector3 } from '../../services/types';
+import { STANDARD_GRAVITY_MPS2, toDegrees } from '../../utils/math';
+import {
+  addVectors,
+  normalizeVector,
+  rotateAboutAxis,
+  scaleVector,
+  subtractVectors,
+} from '../../utils/vectors';
+import {
+  applyMountYaw,
+  getGyroscopeBias,
+  getUpVector,
+  getVelocityMps,
+  type FilterState,
+} from './filterState';
+
+/** Less acceleration than this may be vibration or a small tilt error. */
+const MIN_MANEUVER_MPS2 = 0.25;
+
+/** Up and velocity keep their direction in the world, so the phone sees them turn against it. */
+export function integrateRotation(
+  state: FilterState,
+  angularVelocity: Vector3,
+  durationSec: number,
+): FilterState {
+  const rate = subtractVectors(angularVelocity, getGyroscopeBias(state));
+  const axis = normalizeVector(rate);
+  const angleDeg = -toDegrees(Math.hypot(...rate) * durationSec);
+  const [upX, upY, upZ] = normalizeVector(rotateAboutAxis(getUpVector(state), axis, angleDeg));
+  const [forwardMps, leftwardMps, upwardMps] = rotateAboutAxis(
+    getVelocityMps(state),
+    applyMountYaw(axis, state.mountYawDeg),
+    angleDeg,
+  );
+  return { ...state, upX, upY, upZ, forwardMps, leftwardMps, upwardMps };
+}
+
+/** An error of the up vector leaves some gravity in the acceleration, and so builds up velocity. */
+export function integrateAcceleration(
+  state: FilterState,
+  specificForce: Vector3,
+  durationSec: number,
+): FilterState {
+  const [forwardMps, leftwardMps, upwardMps] = addVectors(
+    getVelocityMps(state),
+    scaleVector(computeAccelerationMps2(state, specificForce), durationSec),
+  );
+  // The estimate of a latency near 0 can be negative, which would make the lag unstable.
+  const catchUpFraction = 1 - Math.exp(-durationSec / Math.abs(state.speedLatencySec));
+  const laggedSpeedMps =
+    state.laggedSpeedMps + catchUpFraction * (forwardMps - state.laggedSpeedMps);
+  return { ...state, forwardMps, leftwardMps, upwardMps, laggedSpeedMps };
+}
+
+/** Returns whether `specificForce` shows the vehicle speeding up, braking or cornering. */
+export function isManeuvering(state: FilterState, specificForce: Vector3): boolean {
+  const [forwardMps2, leftwardMps2] = computeAccelerationMps2(state, specificForce);
+  return Math.hypot(forwardMps2, leftwardMps2) >= MIN_MANEUVER_MPS2;
+}
+
+/** Returns `specificForce` without gravity and bias, in the vehicle frame. */
+function computeAccelerationMps2(state: FilterState, specificForce: Vector3): Vector3 {
+  return applyMountYaw(subtractVectors(specificForce, computeRestForce(state)), state.mountYawDeg);
+}
+
+/** Returns what the accelerometer reads while the vehicle does not accelerate. */
+export function computeRestForce(state: FilterState): Vector3 {
+  const [x, y, z] = scaleVector(getUpVector(state), STANDARD_GRAVITY_MPS2);
+  return [x, y, z + state.accelerometerBiasMps2];
+}

@@ -1,0 +1,61 @@
+import { applyMountYaw, getUpVector } from './filterState';
+import { getSigma, type Estimate, type Measurement } from './kalmanFilter';
+
+/** A parked receiver's speed stays below this. */
+export const MIN_MOVING_SPEED_MPS = 1;
+
+/** The receiver's noise, and the part of its latency that a first-order lag does not describe. */
+const GPS_SPEED_SIGMA_MPS = 0.3;
+/** Receivers report any speed below about this one as 0. */
+const ZERO_SPEED_SIGMA_MPS = 0.7;
+/** Reversing is as likely as going forward at a crawl, and rare above this speed. */
+const TYPICAL_REVERSE_SPEED_MPS = 3;
+const MAX_REVERSE_SPEED_MPS = 6;
+/**
+ * Without GPS the speed is only known to stay bounded. Applied five times a second, this takes
+ * about 20 s to act, so braking passes and a pitch error, whose speed grows without end, does not.
+ */
+const BOUNDED_SPEED_SIGMA_MPS = 20;
+
+interface GpsSpeedMeasurement extends Measurement {
+  /** False while it matters, and is unclear, whether the vehicle is reversing. */
+  isDirectionKnown: boolean;
+}
+
+/** GPS speed has no sign, so this weighs forward against reverse by their probability. */
+export function createGpsSpeedMeasurement(
+  estimate: Estimate,
+  speedMps: number,
+): GpsSpeedMeasurement {
+  const { state } = estimate;
+  const [pitchSine] = applyMountYaw(getUpVector(state), state.mountYawDeg);
+  // On a slope, speed over the map is lower than speed along the ground.
+  const slopeSigmaMps = speedMps * pitchSine ** 2;
+  const sigmaMps =
+    speedMps === 0 ? ZERO_SPEED_SIGMA_MPS : Math.hypot(GPS_SPEED_SIGMA_MPS, slopeSigmaMps);
+  const direction = computeExpectedDirection(estimate, speedMps, sigmaMps);
+  const directionSigmaMps = speedMps * Math.sqrt(1 - direction ** 2);
+  return {
+    value: direction * speedMps,
+    sigma: Math.hypot(sigmaMps, directionSigmaMps),
+    weights: { laggedSpeedMps: 1 },
+    isDirectionKnown: directionSigmaMps < MIN_MOVING_SPEED_MPS,
+  };
+}
+
+export function createBoundedSpeedMeasurement(lastKnownSpeedMps: number): Measurement {
+  return {
+    value: lastKnownSpeedMps,
+    sigma: BOUNDED_SPEED_SIGMA_MPS,
+    weights: { forwardMps: 1 },
+  };
+}
+
+/** Returns 1 for certainly forward, −1 for certainly reversing, and 0 for even odds. */
+function computeExpectedDirection(estimate: Estimate, speedMps: number, sigmaMps: number): number {
+  if (speedMps > MAX_REVERSE_SPEED_MPS) return 1;
+  const variance = getSigma(estimate, 'laggedSpeedMps') ** 2 + sigmaMps ** 2;
+  const priorLogOdds = (speedMps / TYPICAL_REVERSE_SPEED_MPS) ** 2;
+  const logLikelihoodRatio = (2 * speedMps * estimate.state.laggedSpeedMps) / variance;
+  return Math.tanh((priorLogOdds + logLikelihoodRatio) / 2);
+}

@@ -1,0 +1,49 @@
+import { NOMINAL_STATE } from './filterState';
+import { INITIAL_SIGMAS, UNKNOWN_SPEED_SIGMAS } from './initialUncertainty';
+import { addCommonError, createEstimate, type Estimate } from './kalmanFilter';
+import type { NewestSamples } from './sampleTiming';
+import { createSensorWindow, type SensorWindow } from './sensorWindow';
+
+/** Fixes come once or twice a second, so this is an outage and not one late fix. */
+const SPEED_TIMEOUT_SEC = 3;
+/** A new filter is so uncertain that vibration moves it by a degree or more. */
+const WARM_UP_SEC = 2.5;
+
+/** One run of the filter, from a start to the next restart. */
+export interface TiltFilter {
+  startTimestampSec: number;
+  estimate: Estimate;
+  accelerometer: SensorWindow;
+  gyroscope: SensorWindow;
+  /** The last GPS speed that agreed with the estimate. Negative is reversing. */
+  confirmedSpeed: { forwardMps: number; timestampSec: number };
+  /** How many GPS speeds in a row have disagreed with the estimate. */
+  speedOutlierCount: number;
+  /** Counts up while the phone moves as no vehicle can, and down to 0 otherwise. */
+  axleDisagreementSec: number;
+  /** How long the phone has neither turned nor accelerated. */
+  stillSec: number;
+}
+
+export function createTiltFilter(samples: NewestSamples, mountYawDeg: number): TiltFilter {
+  const [upX, upY, upZ] = samples.fusedUp.vector;
+  const state = { ...NOMINAL_STATE, upX, upY, upZ, mountYawDeg };
+  return {
+    startTimestampSec: samples.accelerometer.timestampSec,
+    estimate: addCommonError(createEstimate(state, INITIAL_SIGMAS), UNKNOWN_SPEED_SIGMAS),
+    accelerometer: createSensorWindow(samples.accelerometer),
+    gyroscope: createSensorWindow(samples.gyroscope),
+    confirmedSpeed: { forwardMps: 0, timestampSec: -Infinity },
+    speedOutlierCount: 0,
+    axleDisagreementSec: 0,
+    stillSec: 0,
+  };
+}
+
+export function hasWarmedUp({ accelerometer, startTimestampSec }: TiltFilter): boolean {
+  return accelerometer.newestSample.timestampSec - startTimestampSec >= WARM_UP_SEC;
+}
+
+export function hasRecentSpeed({ accelerometer, confirmedSpeed }: TiltFilter): boolean {
+  return accelerometer.newestSample.timestampSec - confirmedSpeed.timestampSec <= SPEED_TIMEOUT_SEC;
+}
