@@ -10,7 +10,7 @@ export function LogErrorPanel({ onRetry }: LogErrorPanelProps): ReactElement {
   return (
     <ErrorPanel
       title="The log could not be read"
-      message="Nothing has been erased, and the gauge and alarms still work. If this keeps happening, free some storage and restart the phone."
+      message="Nothing was erased, and the gauge and alarms still work. Check that the phone has free storage."
       action={{ label: 'Try again', icon: 'refresh-outline', onPress: onRetry }}
     />
   );

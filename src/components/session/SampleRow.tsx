@@ -9,6 +9,7 @@ import {
   type SampleColumn,
   type SampleRowLayout,
 } from '../../lib/sessionReview/sampleColumns';
+import { NO_VALUE } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { TableBand } from './TableBand';
 
@@ -86,7 +87,7 @@ function RowCells({
           </AppText>
         ))}
       </View>
-      {layout.overflowColumns.length > 0 && (
+      {layout.overflowColumns.some((column) => getText(column) !== NO_VALUE) && (
         <View style={styles.overflowLine}>
           {layout.overflowColumns.map((column) => (
             <AppText
