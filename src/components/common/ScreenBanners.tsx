@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNewestNotice } from '../../hooks/useNewestNotice';
-import { IconButton } from './IconButton';
+import { DismissibleBanner } from './DismissibleBanner';
 import { NoticeBanner } from './NoticeBanner';
 import { PillButton } from './PillButton';
 
@@ -38,19 +38,7 @@ export function ScreenBanners(): ReactElement | null {
   if (notice === undefined) return null;
   return (
     <View style={styles.container}>
-      <NoticeBanner
-        tone={notice.tone}
-        title={notice.title}
-        message={notice.message}
-        accessory={
-          <IconButton
-            icon="close"
-            accessibilityLabel="Dismiss notice"
-            color={colors.textSecondary}
-            onPress={dismissNewestNotice}
-          />
-        }
-      />
+      <DismissibleBanner {...notice} onDismiss={dismissNewestNotice} />
     </View>
   );
 }

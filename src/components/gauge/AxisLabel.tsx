@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ALARM_LEVEL_STYLES } from '../../constants/alarmLevelStyles';
 import { colors, radii, spacing, typography } from '../../constants/theme';
 import { useSettings } from '../../hooks/useSettings';
 import { getEnabledAlarmConfig } from '../../lib/alarms/alarmSettings';
@@ -10,11 +11,6 @@ import { AXIS_LABELS } from '../../lib/gauge/tiltDirection';
 import { Icon } from '../common/Icon';
 import type { CardPartProps } from './CardPartProps';
 import { GaugeText } from './GaugeText';
-
-const LEVEL_CHIPS = {
-  warning: { text: 'Warning', backgroundColor: colors.warning },
-  danger: { text: 'Danger', backgroundColor: colors.danger },
-};
 
 interface AxisLabelProps extends CardPartProps {
   level: AlarmLevel;
@@ -35,7 +31,7 @@ export function AxisLabel({ axis, level, palette, scale }: AxisLabelProps): Reac
           style={[
             styles.chip,
             {
-              backgroundColor: LEVEL_CHIPS[level].backgroundColor,
+              backgroundColor: ALARM_LEVEL_STYLES[level].color,
               paddingHorizontal: spacing.sm * scale,
             },
           ]}
@@ -46,7 +42,7 @@ export function AxisLabel({ axis, level, palette, scale }: AxisLabelProps): Reac
             color={colors.textOnFill}
             fontSize={fontSize}
           >
-            {LEVEL_CHIPS[level].text}
+            {ALARM_LEVEL_STYLES[level].label}
           </GaugeText>
         </View>
       )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { radii, spacing, typography } from '../../constants/theme';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
@@ -25,7 +26,7 @@ export function GaugeTitle({
   const [size, measureSize] = useMeasuredSize();
   const fontSize = Math.min(
     maxFontSize,
-    (TARGET_LINE_COUNT * (size?.width ?? Infinity)) / name.length,
+    (TARGET_LINE_COUNT * (size?.width ?? Infinity)) / countGraphemes(name),
   );
   return (
     <View onLayout={measureSize} style={styles.slot}>

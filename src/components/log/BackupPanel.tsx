@@ -9,7 +9,7 @@ import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { PillButton } from '../common/PillButton';
 import { RowLabel } from '../common/RowLabel';
-import { DismissibleBanner } from './DismissibleBanner';
+import { DismissibleBanner } from '../common/DismissibleBanner';
 import { JobStatus } from './JobStatus';
 import { LogTotals } from './LogTotals';
 

@@ -6,7 +6,7 @@ import type { LogJob, LogJobKind } from '../../hooks/useLogJob';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { ProgressBar } from '../common/ProgressBar';
-import { DismissibleBanner } from './DismissibleBanner';
+import { DismissibleBanner } from '../common/DismissibleBanner';
 
 const JOB_TITLES: Record<LogJobKind, Record<'running' | 'failed', string>> = {
   backup: { running: 'Backing up…', failed: 'Could not back up' },

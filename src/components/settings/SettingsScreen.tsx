@@ -5,6 +5,7 @@ import { TILT_MODE_DESCRIPTIONS } from '../../constants/tiltModeDescriptions';
 import { getVehicle } from '../../constants/vehicles/vehicleCatalog';
 import { useBackgroundLabel } from '../../hooks/useBackground';
 import { useSettings } from '../../hooks/useSettings';
+import { useVehicleGalleryUri } from '../../hooks/useVehicleGalleryUri';
 import { describeAlarmCoverage } from '../../lib/settings/describeAlarmCoverage';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
@@ -15,13 +16,15 @@ import { AboutCard } from './AboutCard';
 
 export function SettingsScreen(): ReactElement {
   const backgroundLabel = useBackgroundLabel();
+  const rearImageUri = useVehicleGalleryUri('rear');
+  const sideImageUri = useVehicleGalleryUri('side');
   const summaries = useSettings((settings) => ({
     calibration: settings.calibration ? 'Level is set' : 'Level is not set yet',
     alarms: describeAlarmCoverage(settings.alarms),
     sensors: `${TILT_MODE_DESCRIPTIONS[settings.mode].label} · compass and units`,
     logging: `A sample every ${settings.logIntervalSec} s`,
     vehicle:
-      (settings.customRearUri ?? settings.customSideUri)
+      (rearImageUri ?? sideImageUri)
         ? 'Your own pictures'
         : getVehicle(settings.vehicleIconId).label,
   }));

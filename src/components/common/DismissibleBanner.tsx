@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { colors } from '../../constants/theme';
 import type { Notice } from '../../lib/notices/notices';
-import { IconButton } from '../common/IconButton';
-import { NoticeBanner } from '../common/NoticeBanner';
+import { IconButton } from './IconButton';
+import { NoticeBanner } from './NoticeBanner';
 
 interface DismissibleBannerProps extends Omit<Notice, 'id'> {
   onDismiss: () => void;
