@@ -6,6 +6,6 @@ module.exports = {
   version: expo.version,
   scheme: expo.scheme,
   platforms: ['android', 'ios', 'web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/images/icon.png' },
   experiments: { reactCompiler: expo.experiments.reactCompiler },
 };

@@ -1,0 +1,32 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createAppDriver, type AppDriver } from './appDriver';
+
+/** Opens the app, parked on level ground. A console error or an outside request fails the test. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  app: async ({ page }, runTest) => {
+    const previewUrl = process.env.PREVIEW_URL;
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(`Uncaught: ${error.message}`));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errors.push(`Console: ${message.text()}`);
+    });
+    await page.route(
+      (url) => url.origin !== new URL(previewUrl).origin,
+      (route) => {
+        errors.push(`Outside request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+
+    await page.goto(previewUrl);
+    await expect(page.getByTestId('roll-value')).toHaveText(/\d/);
+    const app = createAppDriver(page);
+    await app.tiltVehicle({ rollDeg: 0, pitchDeg: 0 });
+    await runTest(app);
+
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
