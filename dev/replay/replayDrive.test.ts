@@ -6,8 +6,8 @@ import { replayDrive, type ReplayOptions } from './replayDrive';
 
 const DRIVE_SEED = 11;
 
-async function scoreReplay(profile: DriveProfile, options: ReplayOptions = {}) {
-  const drive = simulateDrive({ ...profile, durationSec: 75 }, DRIVE_SEED);
+async function scoreReplay(profile: DriveProfile, options: ReplayOptions = {}, durationSec = 60) {
+  const drive = simulateDrive({ ...profile, durationSec }, DRIVE_SEED);
   const { readings, calibration } = await replayDrive(drive.samples, options);
   return { ...scoreReadings(readings, drive), calibration };
 }
@@ -33,9 +33,13 @@ describe.each([20, -30])('a reclined landscape mount turned by %d°', (yawDeg) =
   let result: Awaited<ReturnType<typeof scoreReplay>>;
 
   beforeAll(async () => {
-    result = await scoreReplay(MOUNTAIN_PASS, {
-      mount: { ...UPRIGHT_MOUNT, orientation: 'landscape', reclineDeg: 25, yawDeg },
-    });
+    result = await scoreReplay(
+      MOUNTAIN_PASS,
+      {
+        mount: { ...UPRIGHT_MOUNT, orientation: 'landscape', reclineDeg: 25, yawDeg },
+      },
+      150,
+    );
   });
 
   it('has its angle stored with the calibration, within 2°', () => {

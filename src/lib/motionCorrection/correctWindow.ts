@@ -6,6 +6,9 @@ import { createBoundedSpeedMeasurement, MIN_MOVING_SPEED_MPS } from './speedMeas
 import { createStandstillMeasurements, isWindowStill, MIN_STANDSTILL_SEC } from './standstill';
 import { hasRecentSpeed, type TiltFilter } from './tiltFilter';
 
+/** Drivers hold a pace for about this long. */
+const CRUISE_TIME_CONSTANT_SEC = 35;
+
 /** Runs the predict and update steps for the samples in the windows, and starts new windows. */
 export function correctWindow(filter: TiltFilter): TiltFilter {
   const { accelerometer, gyroscope } = filter;
@@ -21,6 +24,7 @@ export function correctWindow(filter: TiltFilter): TiltFilter {
     estimate,
     accelerometer: clearSensorWindow(accelerometer),
     gyroscope: clearSensorWindow(gyroscope),
+    cruiseSpeedMps: computeCruiseSpeedMps(filter),
     axleDisagreementSec: Math.max(0, filter.axleDisagreementSec + disagreementChangeSec),
     stillSec: isStill ? filter.stillSec + durationSec : 0,
   };
@@ -40,6 +44,13 @@ function applyMeasurements(
   return estimate;
 }
 
+function computeCruiseSpeedMps(filter: TiltFilter): number {
+  const { forwardMps } = filter.estimate.state;
+  if (hasRecentSpeed(filter)) return forwardMps;
+  const weight = filter.accelerometer.durationSec / CRUISE_TIME_CONSTANT_SEC;
+  return filter.cruiseSpeedMps + weight * (forwardMps - filter.cruiseSpeedMps);
+}
+
 function createWindowMeasurements(filter: TiltFilter): Measurement[] {
   const { accelerometer, estimate, gyroscope } = filter;
   const angularVelocity = gyroscope.newestSample.vector;
@@ -57,5 +68,5 @@ function createForwardMeasurements(filter: TiltFilter): Measurement[] {
   if (stillSec >= MIN_STANDSTILL_SEC) {
     return createStandstillMeasurements(computeWindowMean(accelerometer));
   }
-  return hasGps ? [] : [createBoundedSpeedMeasurement(confirmedSpeed.forwardMps)];
+  return hasGps ? [] : [createBoundedSpeedMeasurement(filter.cruiseSpeedMps)];
 }

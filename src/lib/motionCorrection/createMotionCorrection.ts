@@ -1,11 +1,12 @@
 import type { VectorSample } from '../../services/MotionSource';
 import type { Vector3 } from '../../services/types';
+import { wrapSignedDeg } from '../../utils/math';
 import { applyGpsSpeed } from './applyGpsSpeed';
 import { applyAccelerometerSample, applyGyroscopeSample } from './applySamples';
 import { hasDiverged } from './divergence';
 import { applyMountYaw, getUpVector } from './filterState';
 import { integrateRotation } from './motionModel';
-import { blendMountYawDeg, getConvergedMountYawDeg, releaseMountYaw } from './mountYawLearning';
+import { advanceMountYawLearning, blendMountYawDeg, type MountYaw } from './mountYawLearning';
 import { areSensorsCurrent, hasGap, isUsableSample, type NewestSamples } from './sampleTiming';
 import { createTiltFilter, hasWarmedUp, type TiltFilter } from './tiltFilter';
 
@@ -44,20 +45,20 @@ export interface MotionCorrection {
 export function createMotionCorrection(options: MotionCorrectionOptions): MotionCorrection {
   const samples: Partial<NewestSamples> = {};
   let filter: TiltFilter | null = null;
-  let learnedYawDeg: number | null = null;
-
-  function getStoredYawDeg(): number {
-    return learnedYawDeg ?? options.mountYawDeg;
-  }
+  let mountYaw: MountYaw = {
+    assumedDeg: options.mountYawDeg,
+    status: options.shouldLearnMountYaw ? 'learning' : 'fixed',
+  };
 
   function addInertialSample(sensor: keyof typeof APPLY_SAMPLE, sample: VectorSample): void {
     if (!isUsableSample(sample, samples[sensor])) return;
     samples[sensor] = sample;
     if (filter && hasGap(filter[sensor].newestSample, sample)) filter = null;
     if (filter) filter = APPLY_SAMPLE[sensor](filter, sample);
-    if (filter && hasDiverged(filter, getStoredYawDeg())) filter = null;
-    if (!filter && areSensorsCurrent(samples))
-      filter = createTiltFilter(samples, getStoredYawDeg());
+    if (filter && hasDiverged(filter, mountYaw.assumedDeg)) filter = null;
+    if (!filter && areSensorsCurrent(samples)) {
+      filter = createTiltFilter(samples, mountYaw.assumedDeg);
+    }
   }
 
   return {
@@ -69,22 +70,23 @@ export function createMotionCorrection(options: MotionCorrectionOptions): Motion
     addSpeed(speedMps) {
       if (!filter || !areSensorsCurrent(samples) || !Number.isFinite(speedMps)) return;
       filter = applyGpsSpeed(filter, speedMps);
-      if (!options.shouldLearnMountYaw) return;
-      filter = { ...filter, estimate: releaseMountYaw(filter.estimate, speedMps) };
-      learnedYawDeg ??= getConvergedMountYawDeg(filter.estimate);
+      const learning = advanceMountYawLearning(mountYaw, filter.estimate, speedMps);
+      filter = { ...filter, estimate: learning.estimate };
+      mountYaw = learning.mountYaw;
     },
     getUp(smoothingLagSec) {
       if (filter && hasWarmedUp(filter) && areSensorsCurrent(samples)) {
-        return predictUp(filter, Math.min(smoothingLagSec, MAX_LEAD_SEC), getStoredYawDeg());
+        return predictUp(filter, Math.min(smoothingLagSec, MAX_LEAD_SEC), mountYaw.assumedDeg);
       }
-      return samples.fusedUp ? applyMountYaw(samples.fusedUp.vector, getStoredYawDeg()) : null;
+      return samples.fusedUp ? applyMountYaw(samples.fusedUp.vector, mountYaw.assumedDeg) : null;
     },
-    getLearnedMountYawDeg: () => learnedYawDeg,
+    getLearnedMountYawDeg: () =>
+      mountYaw.status === 'learned' ? wrapSignedDeg(mountYaw.assumedDeg) : null,
   };
 }
 
-function predictUp(filter: TiltFilter, leadSec: number, storedYawDeg: number): Vector3 {
+function predictUp(filter: TiltFilter, leadSec: number, assumedYawDeg: number): Vector3 {
   const { estimate, gyroscope } = filter;
   const state = integrateRotation(estimate.state, gyroscope.newestSample.vector, leadSec);
-  return applyMountYaw(getUpVector(state), blendMountYawDeg(estimate, storedYawDeg));
+  return applyMountYaw(getUpVector(state), blendMountYawDeg(estimate, assumedYawDeg));
 }

@@ -4,16 +4,16 @@ import type { TiltFilter } from './tiltFilter';
 const MAX_AXLE_DISAGREEMENT_SEC = 1.5;
 /** Reflected signals spoil a few fixes in a row. More than that are not the receiver's fault. */
 const MAX_SPEED_OUTLIER_COUNT = 3;
-/** An estimate further than this from the stored angle has mistaken reversing for going forward. */
+/** An estimate this far from the assumed angle has mistaken reversing for going forward. */
 const MAX_MOUNT_YAW_CHANGE_DEG = 75;
 
 /** Returns whether the filter can no longer be trusted and must start again. */
-export function hasDiverged(filter: TiltFilter, storedYawDeg: number): boolean {
+export function hasDiverged(filter: TiltFilter, assumedYawDeg: number): boolean {
   const { state } = filter.estimate;
   return (
     !Object.values(state).every(Number.isFinite) ||
     filter.axleDisagreementSec > MAX_AXLE_DISAGREEMENT_SEC ||
     filter.speedOutlierCount > MAX_SPEED_OUTLIER_COUNT ||
-    Math.abs(state.mountYawDeg - storedYawDeg) > MAX_MOUNT_YAW_CHANGE_DEG
+    Math.abs(state.mountYawDeg - assumedYawDeg) > MAX_MOUNT_YAW_CHANGE_DEG
   );
 }

@@ -21,6 +21,15 @@ describe('tilt while driving', () => {
     expect(measurePeakErrorDeg(replaceSpeeds(ROAD_SAMPLES, null), 20)).toBeLessThan(1);
   });
 
+  it('reads level through bends with two fixes a second', () => {
+    const samples = ROAD_SAMPLES.map((sample) =>
+      sample.timeSec % 0.5 === 0
+        ? { ...sample, speedMps: Math.hypot(...driveWindingRoad(sample.timeSec).velocityMps) }
+        : sample,
+    );
+    expect(measurePeakErrorDeg(samples, 10)).toBeLessThan(0.5);
+  });
+
   it('reads level through an emergency stop', () => {
     const samples = recordMotion(
       (timeSec) => createBodyState({ speedMps: 20 - 20 * computeRamp(timeSec, 15, 19) }),
@@ -76,7 +85,7 @@ describe('learning the mount angle', () => {
 
   it('corrects a wrong stored angle', () => {
     const correction = createMotionCorrection({ mountYawDeg: 25, shouldLearnMountYaw: true });
-    feedSamples(correction, ROAD_SAMPLES);
+    feedSamples(correction, recordMotion(driveWindingRoad, 120));
     expect(Math.abs(correction.getLearnedMountYawDeg() ?? NaN)).toBeLessThan(2);
   });
 

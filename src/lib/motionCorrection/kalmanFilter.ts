@@ -87,7 +87,7 @@ export function applyMeasurement(
   };
 }
 
-/** Differentiates numerically, so that the models need no derivatives written by hand. */
+/** Differentiates numerically, so that the motion model needs no derivatives written by hand. */
 function computeStateGradients(
   state: FilterState,
   advanceState: (state: FilterState) => FilterState,

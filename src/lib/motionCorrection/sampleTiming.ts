@@ -4,10 +4,8 @@ import { isFiniteVector } from '../../utils/vectors';
 /** In a longer gap between samples, the vehicle can tilt by degrees without the filter knowing. */
 const MAX_SENSOR_GAP_SEC = 0.25;
 
-export type SensorName = 'accelerometer' | 'gyroscope' | 'fusedUp';
-
 /** The newest sample of each sensor. */
-export type NewestSamples = Record<SensorName, VectorSample>;
+export type NewestSamples = Record<'accelerometer' | 'gyroscope' | 'fusedUp', VectorSample>;
 
 /** Returns false for a non-finite sample, and for a repeat of `previous`. */
 export function isUsableSample(sample: VectorSample, previous: VectorSample | undefined): boolean {

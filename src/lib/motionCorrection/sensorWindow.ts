@@ -18,7 +18,7 @@ export interface SensorWindow {
 
 export function createSensorWindow(
   newestSample: VectorSample,
-  smoothed: Vector3 = newestSample.vector,
+  smoothed = newestSample.vector,
 ): SensorWindow {
   return { newestSample, smoothed, durationSec: 0, integral: [0, 0, 0], integralVariance: 0 };
 }

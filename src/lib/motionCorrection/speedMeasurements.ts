@@ -43,9 +43,9 @@ export function createGpsSpeedMeasurement(
   };
 }
 
-export function createBoundedSpeedMeasurement(lastKnownSpeedMps: number): Measurement {
+export function createBoundedSpeedMeasurement(cruiseSpeedMps: number): Measurement {
   return {
-    value: lastKnownSpeedMps,
+    value: cruiseSpeedMps,
     sigma: BOUNDED_SPEED_SIGMA_MPS,
     weights: { forwardMps: 1 },
   };

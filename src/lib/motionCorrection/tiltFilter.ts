@@ -17,6 +17,8 @@ export interface TiltFilter {
   gyroscope: SensorWindow;
   /** The last GPS speed that agreed with the estimate. Negative is reversing. */
   confirmedSpeed: { forwardMps: number; timestampSec: number };
+  /** The estimated speed, averaged over the time without GPS. */
+  cruiseSpeedMps: number;
   /** How many GPS speeds in a row have disagreed with the estimate. */
   speedOutlierCount: number;
   /** Counts up while the phone moves as no vehicle can, and down to 0 otherwise. */
@@ -34,6 +36,7 @@ export function createTiltFilter(samples: NewestSamples, mountYawDeg: number): T
     accelerometer: createSensorWindow(samples.accelerometer),
     gyroscope: createSensorWindow(samples.gyroscope),
     confirmedSpeed: { forwardMps: 0, timestampSec: -Infinity },
+    cruiseSpeedMps: 0,
     speedOutlierCount: 0,
     axleDisagreementSec: 0,
     stillSec: 0,
