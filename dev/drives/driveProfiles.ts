@@ -48,7 +48,7 @@ export const WASHBOARD_TRACK: DriveProfile = {
   gpsOutage: { startSec: 130, endSec: 170 },
 };
 
-export const BOULDER_CRAWL: DriveProfile = {
+const BOULDER_CRAWL: DriveProfile = {
   name: 'boulder_crawl',
   durationSec: 240,
   speedMps: { mean: 0.6, amplitude: 2, periodSec: 22 },
@@ -61,7 +61,7 @@ export const BOULDER_CRAWL: DriveProfile = {
   gpsOutage: { startSec: 90, endSec: 130 },
 };
 
-export const SAND_TRAVERSE: DriveProfile = {
+const SAND_TRAVERSE: DriveProfile = {
   name: 'sand_traverse',
   durationSec: 240,
   speedMps: { mean: 6, amplitude: 4, periodSec: 26 },
@@ -73,7 +73,7 @@ export const SAND_TRAVERSE: DriveProfile = {
   vibrationMps2: 0.5,
 };
 
-export const TRAILHEAD_SHUNTING: DriveProfile = {
+const TRAILHEAD_SHUNTING: DriveProfile = {
   name: 'trailhead_shunting',
   durationSec: 240,
   speedMps: { mean: 0.5, amplitude: 4.5, periodSec: 18 },

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 const NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
-export interface CsvRow<Column extends string> {
+interface CsvRow<Column extends string> {
   lineNumber: number;
   /** Throws if the cell is not a finite number. */
   getNumber: (column: Column) => number;
@@ -15,7 +15,7 @@ export function parseCsvTable<Column extends string>(
   text: string,
   columns: readonly Column[],
 ): CsvRow<Column>[] {
-  const [header, ...lines] = parseCsvLines(text);
+  const [header, ...lines] = parseCsvLines(text.replace(/\r\n?/g, '\n'));
   if (!header) throw new Error('the file is empty');
   const columnNames = header.cells.map((cell) => cell.toLowerCase());
   for (const column of columns) {

@@ -21,6 +21,7 @@ describe('parseDriveSamples', () => {
     ['clean text', CSV],
     ['a byte order mark', `\uFEFF${CSV}`],
     ['CRLF line ends', CSV.replaceAll('\n', '\r\n')],
+    ['mixed line ends', CSV.replace('-2.5\n', '-2.5\r').replace('\n', '\r\n')],
     ['blank lines', `\n${CSV.replaceAll('\n', '\n,,\n\n')}`],
     ['spaces around fields', CSV.replaceAll(',', ' , ')],
     ['tabs', CSV.replaceAll(',', '\t')],

@@ -15,7 +15,7 @@ const ROCKING_PERIOD_SEC = 1.1;
 /** Not whole multiples of each other, so that the sum of the sine waves does not repeat. */
 const FREQUENCY_RATIOS = [0.53, 1, 1.71];
 
-export interface AxleFrame {
+interface AxleFrame {
   pose: VehiclePose;
   body: BodyState;
 }

@@ -23,7 +23,7 @@ export interface ReplayOptions {
   hasGps?: boolean;
 }
 
-export interface ReplayResult {
+interface ReplayResult {
   /** One entry for each reading that the gauge displayed, at the drive's own times. */
   readings: TimedAngles[];
   /** The stored calibration at the end of the drive. */
