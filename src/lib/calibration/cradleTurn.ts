@@ -1,9 +1,8 @@
 import type { ScreenOrientation } from '../../services/ScreenRotation';
 import type { Vector3 } from '../../services/types';
 import { computeAngleBetweenDeg, rotateAboutAxis } from '../../utils/vectors';
-import type { TiltMode } from '../tilt/tiltState';
 import type { Calibration } from './calibrationSchema';
-import { createDefaultCalibration, SCREEN_NORMAL } from './mountFrame';
+import { SCREEN_NORMAL } from './mountFrame';
 
 /** How far the phone is turned counter-clockwise from portrait, as the driver sees it. */
 const ORIENTATION_ANGLES_DEG: Record<ScreenOrientation, number> = {
@@ -50,14 +49,14 @@ export function turnCalibration(
   return { ...calibration, screenOrientation, refGravity };
 }
 
-/** Returns whether an uncalibrated phone rests near the default zero of `screenOrientation`. */
-export function isNearDefaultZero(
-  up: Vector3,
+/**
+ * Classifies an uncalibrated phone in an upright mount. The mount's recline is unknown, so only the
+ * part of `up` in the plane of the screen is compared.
+ */
+export function classifyUncalibratedTurn(
+  defaultCalibration: Calibration,
+  [upX, upY]: Vector3,
   screenOrientation: ScreenOrientation,
-  mode: TiltMode,
-): boolean {
-  // The recline of an upright mount is unknown, so only the plane of the screen is compared.
-  const comparedUp: Vector3 = mode === 'flat' ? up : [up[0], up[1], 0];
-  const { refGravity } = createDefaultCalibration(screenOrientation, mode);
-  return computeAngleBetweenDeg(comparedUp, refGravity) <= TURN_TOLERANCE_DEG;
+): CradleTurn {
+  return classifyCradleTurn(defaultCalibration, [upX, upY, 0], screenOrientation);
 }

@@ -60,9 +60,32 @@ describe('a screen that the system rotates during a lean', () => {
   });
 });
 
-describe('a rotated screen on a flat phone, where gravity cannot reveal a turn', () => {
+describe('a vehicle that comes to rest on its side', () => {
+  it('keeps its zero while the screen is locked', async () => {
+    const app = await startTiltHarness({ settings: { orientationLock: 'portrait' } });
+    await app.moveVehicle({ rollDeg: 88 });
+    expect(app.getReading()).toEqual(matchAngles(0, 88));
+  });
+
+  it('reads true again once it is righted, although the rotated screen re-zeroed it', async () => {
+    const app = await startTiltHarness();
+    app.services.screenRotation.setOrientation('landscape');
+    await app.moveVehicle({ rollDeg: 88 });
+    expect(app.getCalibration().screenOrientation).toBe('landscape');
+
+    app.services.screenRotation.setOrientation('portrait');
+    await app.moveVehicle({ rollDeg: 12, pitchDeg: 5 });
+    expect(app.getReading()).toEqual(matchAngles(5, 12));
+  });
+});
+
+// Gravity cannot reveal a turn of a flat phone.
+describe.each([
+  ['calibrated', {}],
+  ['uncalibrated', { calibration: null, mode: 'flat' }],
+] as const)('a rotated screen on a flat, %s phone', (_state, settings) => {
   async function startWithRotatedScreen() {
-    const app = await startTiltHarness({ mount: { reclineDeg: 90 } });
+    const app = await startTiltHarness({ mount: { reclineDeg: 90 }, settings });
     app.services.screenRotation.setOrientation('landscape');
     await app.advanceTime(1100);
     return app;

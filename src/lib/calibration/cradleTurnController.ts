@@ -5,9 +5,10 @@ import { dismissNotice, showNotice, type Notice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import type { TiltState } from '../tilt/tiltState';
+import { getActiveCalibration } from './activeMount';
 import {
   classifyCradleTurn,
-  isNearDefaultZero,
+  classifyUncalibratedTurn,
   turnCalibration,
   type CradleTurn,
 } from './cradleTurn';
@@ -27,7 +28,7 @@ const SCREEN_TURNED_NOTICE: Notice = {
   tone: 'warning',
   title: 'Phone turned? Set level',
   message:
-    'The screen has rotated. If you turned the phone in its mount, pitch and roll are wrong until you set level again.',
+    'The screen has rotated. If you turned the phone in its mount, pitch and roll are wrong until you set level. If you didn’t, leave level alone and fix the screen orientation in the display settings.',
 };
 
 /** Turns zero with a phone that was turned in its cradle, but never with a leaning vehicle. */
@@ -39,14 +40,11 @@ export function startCradleTurnController(
   let currentTurn: CradleTurn = 'none';
   let cancelConfirmation: Unsubscribe | null = null;
 
-  function detectTurn({ deviceVectors, screenOrientation, ...tilt }: TiltState): CradleTurn {
+  function detectTurn({ activeMode, deviceVectors, screenOrientation }: TiltState): CradleTurn {
     if (deviceVectors === null) return 'none';
-    const { calibration } = stores.settings.getState();
-    if (calibration) return classifyCradleTurn(calibration, deviceVectors.up, screenOrientation);
-    const isTurned =
-      screenOrientation !== tilt.uncalibratedOrientation &&
-      isNearDefaultZero(deviceVectors.up, screenOrientation, tilt.activeMode);
-    return isTurned ? 'turned' : 'none';
+    const isReclineKnown = stores.settings.getState().calibration !== null || activeMode === 'flat';
+    const classifyTurn = isReclineKnown ? classifyCradleTurn : classifyUncalibratedTurn;
+    return classifyTurn(getActiveCalibration(stores), deviceVectors.up, screenOrientation);
   }
 
   function confirmTurn(): void {
@@ -67,7 +65,7 @@ export function startCradleTurnController(
   }
 
   function handleTiltChange(tilt: TiltState): void {
-    if (tilt.screenOrientation === stores.settings.getState().calibration?.screenOrientation) {
+    if (tilt.screenOrientation === getActiveCalibration(stores).screenOrientation) {
       dismissNotice(stores.notices, SCREEN_TURNED_NOTICE.id);
     }
     const turn = detectTurn(tilt);

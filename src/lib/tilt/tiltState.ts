@@ -33,7 +33,7 @@ export interface TiltState {
   /** The mode in use: the chosen one, or `accel` if its sensor is missing. */
   activeMode: TiltMode;
   screenOrientation: ScreenOrientation;
-  /** Defines zero without a calibration. It follows the screen only when the phone itself turned. */
+  /** Defines zero without a calibration. It follows a lock or a turn of the phone, but no lean. */
   uncalibratedOrientation: ScreenOrientation;
 }
 
