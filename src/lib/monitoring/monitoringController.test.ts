@@ -9,6 +9,7 @@ function isMonitoring(app: AlarmHarness) {
 
 function runInBackground(app: AlarmHarness, durationMs: number) {
   app.lifecycle.setState('background');
+  app.stores.tilt.setState({ status: 'starting', reading: null });
   // The monotonic clock of a sleeping phone does not advance.
   app.clock.shiftEpoch(durationMs);
   app.lifecycle.setState('active');
@@ -36,6 +37,16 @@ describe('monitoring', () => {
     app.emitReading({ pitchDeg: -29 });
     app.emitReading(HANDHELD_READING);
     expect(isMonitoring(app)).toBe(true);
+  });
+
+  it.each([
+    [299_000, true],
+    [300_000, false],
+  ])('beyond a danger limit after %d ms in the background is %s', async (durationMs, expected) => {
+    const app = await startAlarmHarness();
+    runInBackground(app, durationMs);
+    app.emitReading(HANDHELD_READING);
+    expect(isMonitoring(app)).toBe(expected);
   });
 
   it('is on for any screen and reading while recording', async () => {

@@ -1,8 +1,16 @@
 import type { AppServices } from '../../services/AppServices';
+import { showNotice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import { isUnderDangerLimits, shouldMonitorTilt } from './monitoringRule';
-import { startPauseReporter } from './pauseReporter';
+import { createPauseNotice } from './pauseNotice';
+import { subscribeForegroundReturn } from './subscribeForegroundReturn';
+
+/**
+ * Phones keep a closed app in memory for hours, so a return after this long counts as a launch.
+ * A look at a map or a short call leaves the alarm armed.
+ */
+const DISARM_TIMEOUT_MS = 5 * 60_000;
 
 /** Keeps `isMonitoring` up to date, and reports time spent in the background. */
 export function startMonitoringController(
@@ -10,6 +18,9 @@ export function startMonitoringController(
   stores: Pick<AppStores, 'logging' | 'monitoring' | 'notices' | 'settings' | 'tilt' | 'trip'>,
 ): Controller {
   let isArmed = false;
+
+  const isRecording = (): boolean => stores.logging.getState().recording !== null;
+  const isTripRunning = (): boolean => stores.trip.getState().state === 'running';
 
   function updateMonitoring(): void {
     const { reading } = stores.tilt.getState();
@@ -19,20 +30,27 @@ export function startMonitoringController(
     const isMonitoring = shouldMonitorTilt({
       focusedScreen,
       isInBackground: services.lifecycle.getState() === 'background',
-      isRecording: stores.logging.getState().recording !== null,
-      isTripRunning: stores.trip.getState().state === 'running',
+      isRecording: isRecording(),
+      isTripRunning: isTripRunning(),
       isArmed,
     });
     if (isMonitoring !== wasMonitoring) stores.monitoring.setState({ isMonitoring });
   }
 
+  function handleForegroundReturn(durationMs: number): void {
+    if (durationMs >= DISARM_TIMEOUT_MS) isArmed = false;
+    if (!isRecording() && !isTripRunning()) return;
+    const notice = createPauseNotice({ durationMs, wasRecording: isRecording() });
+    if (notice !== null) showNotice(stores.notices, notice);
+  }
+
   const disposers = [
+    subscribeForegroundReturn(services, handleForegroundReturn),
     services.lifecycle.subscribe(updateMonitoring),
     stores.logging.subscribe(updateMonitoring),
     stores.monitoring.subscribe(updateMonitoring),
     stores.tilt.subscribe(updateMonitoring),
     stores.trip.subscribe(updateMonitoring),
-    startPauseReporter(services, stores).dispose,
   ];
   updateMonitoring();
 

@@ -3,7 +3,7 @@ import type { Notice } from '../notices/notices';
 /** A shorter pause, such as a dismissed system dialog, is not worth interrupting the driver for. */
 const MIN_REPORTED_PAUSE_MS = 2000;
 
-export interface BackgroundPause {
+interface BackgroundPause {
   durationMs: number;
   wasRecording: boolean;
 }
