@@ -57,6 +57,7 @@ export function startElevationController(
   });
   void services.barometer
     .checkAvailability()
+    .catch(() => false)
     .then((hasBarometer) => position.setState({ hasBarometer }));
 
   return {

@@ -77,6 +77,7 @@ export function startHeadingController(
   });
   void services.magnetometer
     .checkAvailability()
+    .catch(() => false)
     .then((hasMagnetometer) => position.setState({ hasMagnetometer }));
 
   return {

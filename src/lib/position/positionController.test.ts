@@ -1,3 +1,4 @@
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { startHeadlessApp } from '../../../dev/simulator/startHeadlessApp';
 import { startPositionHarness } from '../../../tests/support/startPositionHarness';
 
@@ -12,6 +13,16 @@ describe('startPositionController', () => {
     app.stores.position.subscribe(listener);
     await app.advanceTime(5000);
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['barometer', 'hasBarometer'],
+    ['magnetometer', 'hasMagnetometer'],
+  ] as const)('treats the %s as missing if its availability query fails', async (sensor, key) => {
+    const services = await createFakeServices();
+    services[sensor].checkAvailability = () => Promise.reject(new Error('React context is lost'));
+    const app = await startHeadlessApp({ services });
+    expect(app.stores.position.getState()[key]).toBe(false);
   });
 
   it('leaves no listener or timer after dispose', async () => {
