@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { createStore } from 'zustand/vanilla';
 
 import { createFakeKeyValueStorage } from '../../../dev/fakes/fakeKeyValueStorage';
-import { INITIAL_NOTICE_STATE } from '../notices/notices';
+import { INITIAL_NOTICE_STATE, showNotice } from '../notices/notices';
 import { DEFAULT_SETTINGS, SETTINGS_STORE } from '../settings/settingsSchema';
 import { loadPersistedStore } from './loadPersistedStore';
 
@@ -24,6 +24,7 @@ async function loadSettings(storage = createStorage()) {
   return {
     store,
     storage,
+    notices,
     getNoticeTitles: () => notices.getState().notices.map(({ title }) => title),
   };
 }
@@ -85,10 +86,20 @@ test('reports stored text that is not JSON', async () => {
   expect(getNoticeTitles()).toEqual(['Settings could not be read']);
 });
 
-test('does not overwrite the stored settings when reading them fails', async () => {
-  const storage = createStorageWithState({ invertRoll: true });
-  await loadSettings({ ...storage, getItem: () => Promise.reject(new Error('I/O error')) });
-  expect((await loadSettings(storage)).store.getState().invertRoll).toBe(true);
+describe('when reading fails', () => {
+  function failToRead(storage = createStorage()) {
+    return loadSettings({ ...storage, getItem: () => Promise.reject(new Error('I/O error')) });
+  }
+
+  test('reports the failed read', async () => {
+    expect((await failToRead()).getNoticeTitles()).toEqual(['Settings could not be read']);
+  });
+
+  test('does not overwrite the stored settings, even after a change', async () => {
+    const storage = createStorageWithState({ invertRoll: true });
+    (await failToRead(storage)).store.setState({ sensitivity: 9 });
+    expect((await loadSettings(storage)).store.getState().invertRoll).toBe(true);
+  });
 });
 
 describe('when storage is full', () => {
@@ -106,6 +117,14 @@ describe('when storage is full', () => {
 
   test('keeps the change in force', async () => {
     expect((await failToSave()).store.getState().sensitivity).toBe(9);
+  });
+
+  test('does not cover a newer notice when the next save fails too', async () => {
+    const { store, notices, getNoticeTitles } = await failToSave();
+    showNotice(notices, { id: 'other', tone: 'error', title: 'Logging stopped', message: '' });
+    store.setState({ invertRoll: true });
+    await flushPromises();
+    expect(getNoticeTitles()).toEqual(['Logging stopped', 'Settings not saved']);
   });
 
   test('dismisses the report once a save succeeds', async () => {

@@ -3,7 +3,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
-import { dismissNotice, showNotice, type NoticeState } from '../notices/notices';
+import { showNotice, type NoticeState } from '../notices/notices';
+import { guardStorage } from './guardStorage';
 
 const STORAGE_FORMAT_VERSION = 1;
 
@@ -21,25 +22,9 @@ export async function loadPersistedStore<State>(
   storage: KeyValueStorage,
   notices: StoreApi<NoticeState>,
 ): Promise<StoreApi<State>> {
-  async function saveItem(key: string, value: string): Promise<void> {
-    const noticeId = `saveFailed:${storageKey}`;
-    try {
-      await storage.setItem(key, value);
-      dismissNotice(notices, noticeId);
-    } catch {
-      showNotice(notices, {
-        id: noticeId,
-        tone: 'error',
-        title: `${displayName} not saved`,
-        message:
-          'The change holds until you close Sidehill. Free some space on your phone, then try again.',
-      });
-    }
-  }
-
-  function reportLoadFailure(): void {
+  function reportMalformedValue(): void {
     showNotice(notices, {
-      id: `loadFailed:${storageKey}`,
+      id: `malformed:${storageKey}`,
       tone: 'error',
       title: `${displayName} could not be read`,
       message: 'Sidehill is using its starting values instead. Check them before you drive.',
@@ -50,13 +35,13 @@ export async function loadPersistedStore<State>(
     persist<State, [], [], unknown>(() => schema.parse({}), {
       name: storageKey,
       version: STORAGE_FORMAT_VERSION,
-      storage: createJSONStorage(() => ({ ...storage, setItem: saveItem })),
+      storage: createJSONStorage(() => guardStorage(storage, displayName, notices)),
       skipHydration: true,
       // Without `migrate`, zustand discards state of another version. `schema` keeps what is valid.
       migrate: (storedState) => storedState,
       merge: (storedState) => schema.parse(storedState ?? {}),
       onRehydrateStorage: () => (_state, error) => {
-        if (error) reportLoadFailure();
+        if (error) reportMalformedValue();
       },
     }),
   );
