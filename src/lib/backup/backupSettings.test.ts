@@ -45,6 +45,28 @@ describe('mergeBackupSettings', () => {
     expect(mergeBackupSettings(current, { mode: 'radar' }).mode).toBe('accel');
   });
 
+  it('keeps the current vehicle and background for ids that it does not know', () => {
+    const current = { ...DEFAULT_SETTINGS, backgroundId: 'lake' };
+    const backupSettings = { vehicleIconId: 'hovercraft', backgroundId: 'moon' };
+    expect(mergeBackupSettings(current, backupSettings)).toEqual(current);
+  });
+
+  it.each([
+    ['alarms', (alarmList) => alarmList],
+    ['alarms.axes', (alarmList) => ({ axes: alarmList })],
+  ])('reads limits given as a list in %s', (_, createAlarms) => {
+    const limits = { warningDeg: 15, dangerDeg: 22, enabled: false };
+    const alarms = createAlarms([{ axis: 'pitchMin', ...limits }]);
+    expect(mergeBackupSettings(DEFAULT_SETTINGS, { alarms }).alarms.axes).toEqual({
+      ...DEFAULT_SETTINGS.alarms.axes,
+      pitchMin: limits,
+    });
+  });
+
+  it.each(['vehicleColor', 'textColor', 'splashColor'])('reads a three-digit %s', (key) => {
+    expect(mergeBackupSettings(DEFAULT_SETTINGS, { [key]: '#f80' })[key]).toBe('#ff8800');
+  });
+
   it('cuts a custom name to the length that fits the gauge', () => {
     expect(
       mergeBackupSettings(DEFAULT_SETTINGS, { customName: 'x'.repeat(99) }).customName,

@@ -1,9 +1,10 @@
+import { getBackground } from '../../constants/backgrounds/backgroundCatalog';
+import { getVehicle } from '../../constants/vehicles/vehicleCatalog';
 import { PHOTO_BACKGROUND_ID } from '../display/backgroundSelection';
 import { normalizeCustomName } from '../display/customName';
 import { settingsSchema, type Settings } from '../settings/settingsSchema';
+import { isJsonObject, normalizeSettings } from './normalizeSettings';
 import { createInvalidValueError } from './restoreErrors';
-
-type JsonObject = Record<string, unknown>;
 
 /** These describe this phone's mount and files, so a backup never replaces them. */
 const PHONE_SPECIFIC_KEYS = new Set([
@@ -14,10 +15,6 @@ const PHONE_SPECIFIC_KEYS = new Set([
   'customSoundName',
   'customSoundUri',
 ]);
-
-function isJsonObject(value: unknown): value is JsonObject {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 /** Returns `current` with each value that `restored` gives for one of its keys, at any depth. */
 function overlayValues(current: unknown, restored: unknown): unknown {
@@ -51,13 +48,18 @@ function rejectDefaults(path: string, current: unknown, given: unknown, parsed: 
   throw createInvalidValueError(path, given);
 }
 
-/** A backup holds no photo or mp3, so it can select one only if this phone has its own. */
+/** A backup holds no drawing, photo or mp3, so it can select only those that this phone has. */
 function keepAvailableSelections(current: Settings, restored: Settings): Settings {
-  const isPhotoMissing = restored.backgroundId === PHOTO_BACKGROUND_ID && !current.backgroundUri;
+  const isVehicleMissing = getVehicle(restored.vehicleIconId).id !== restored.vehicleIconId;
+  const isBackgroundMissing =
+    restored.backgroundId === PHOTO_BACKGROUND_ID
+      ? !current.backgroundUri
+      : getBackground(restored.backgroundId).id !== restored.backgroundId;
   const isSoundMissing = restored.alarms.soundId === 'custom' && !current.alarms.customSoundUri;
   return {
     ...restored,
-    backgroundId: (isPhotoMissing ? current : restored).backgroundId,
+    vehicleIconId: (isVehicleMissing ? current : restored).vehicleIconId,
+    backgroundId: (isBackgroundMissing ? current : restored).backgroundId,
     alarms: { ...restored.alarms, soundId: (isSoundMissing ? current : restored).alarms.soundId },
   };
 }
@@ -67,8 +69,8 @@ function keepAvailableSelections(current: Settings, restored: Settings): Setting
  * Throws InvalidBackupError for an impossible value.
  */
 export function mergeBackupSettings(current: Settings, backupSettings: unknown): Settings {
-  const given = overlayValues(current, backupSettings ?? {});
-  if (!isJsonObject(given)) throw createInvalidValueError('settings', given);
+  if (!isJsonObject(backupSettings)) throw createInvalidValueError('settings', backupSettings);
+  const given = overlayValues(current, normalizeSettings(backupSettings));
   const merged = rejectDefaults(
     'settings',
     current,

@@ -75,7 +75,7 @@ export async function restoreBackup(
   if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) throw new InvalidBackupError(REFUSAL_CAUSES.tooLarge);
   await context.reportProgress(0);
   const { stagedSessions, backupSettings } = await stageFile(context, file);
-  const settings = mergeBackupSettings(context.settings, backupSettings);
+  const settings = mergeBackupSettings(context.settings, backupSettings ?? {});
   // The recorder owns the running session, and has all of it that a backup can hold.
   const mergeableSessions = stagedSessions.filter(
     ({ sessionId }) => sessionId !== context.recordingSessionId,
