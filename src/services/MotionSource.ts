@@ -31,7 +31,7 @@ export interface MotionSource {
     intervalMs: number,
     listener: (sample: VectorSample) => void,
   ) => Unsubscribe;
-  /** Angular velocity in rad/s, right-handed. */
+  /** Angular velocity in rad/s, right-handed, with the system's bias estimate removed. */
   subscribeGyroscope: (intervalMs: number, listener: (sample: VectorSample) => void) => Unsubscribe;
   subscribeDeviceMotion: (
     intervalMs: number,

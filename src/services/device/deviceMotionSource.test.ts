@@ -41,6 +41,22 @@ function createAcceleratingEvent(timestamp: number) {
   });
 }
 
+/** A phone that turns at (0.1, −0.2, 0.3) rad/s. The raw iOS gyroscope has a bias of 0.05 rad/s. */
+const TURNING_EVENTS = Platform.select({
+  android: {
+    gyroscope: { x: 0.1, y: -0.2, z: 0.3, timestamp: 5120.25 },
+    deviceMotion: {
+      rotationRate: { alpha: 5.73, beta: -11.459, gamma: 17.189, timestamp: 5120.25 },
+    },
+  },
+  ios: {
+    gyroscope: { x: 0.15, y: -0.15, z: 0.35, timestamp: 5120.25 },
+    deviceMotion: {
+      rotationRate: { alpha: 17.189, beta: -11.459, gamma: 5.73, timestamp: 5120.25 },
+    },
+  },
+});
+
 const source = createDeviceMotionSource();
 
 it('reports the availability of each sensor', async () => {
@@ -64,11 +80,14 @@ it('converts the accelerometer to m/s² along up', () => {
   });
 });
 
-it('passes the gyroscope on in rad/s', () => {
+it('reports the bias-corrected angular velocity in rad/s', () => {
   const listener = jest.fn();
   source.subscribeGyroscope(20, listener);
-  Gyroscope.emit({ x: 0.1, y: -0.2, z: 0.3, timestamp: 5120.25 });
-  expect(listener).toHaveBeenCalledWith({ timestampSec: 5120.25, vector: [0.1, -0.2, 0.3] });
+  Gyroscope.emit(TURNING_EVENTS.gyroscope);
+  DeviceMotion.emit({ ...createAcceleratingEvent(5120.25), ...TURNING_EVENTS.deviceMotion });
+  expect(listener.mock.calls.flat()).toEqual([
+    { timestampSec: 5120.25, vector: matchVector([0.1, -0.2, 0.3]) },
+  ]);
 });
 
 it('converts device motion to up vectors that exclude the acceleration', () => {

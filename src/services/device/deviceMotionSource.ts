@@ -1,9 +1,9 @@
 import { Accelerometer, DeviceMotion, Gyroscope, type DeviceSensor } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import { STANDARD_GRAVITY_MPS2 } from '../../utils/math';
+import { STANDARD_GRAVITY_MPS2, toRadians } from '../../utils/math';
 import { scaleVector } from '../../utils/vectors';
-import type { MotionSource } from '../MotionSource';
+import type { MotionSource, VectorSample } from '../MotionSource';
 import type { Unsubscribe } from '../types';
 import { createDeviceMotionConverter, toVector } from './deviceMotionEvents';
 
@@ -20,6 +20,27 @@ function subscribeSensor<Measurement>(
   sensor.setUpdateInterval(intervalMs - INTERVAL_MARGIN_MS);
   const subscription = sensor.addListener(listener);
   return () => subscription.remove();
+}
+
+function subscribeAndroidGyroscope(
+  intervalMs: number,
+  listener: (sample: VectorSample) => void,
+): Unsubscribe {
+  return subscribeSensor(Gyroscope, intervalMs, (event) =>
+    listener({ timestampSec: event.timestamp, vector: toVector(event) }),
+  );
+}
+
+/** On iOS, Gyroscope is the raw sensor. Only DeviceMotion has the rate without its bias, in °/s. */
+function subscribeIosGyroscope(
+  intervalMs: number,
+  listener: (sample: VectorSample) => void,
+): Unsubscribe {
+  return subscribeSensor(DeviceMotion, intervalMs, ({ rotationRate }) => {
+    if (rotationRate === null) return;
+    const { gamma: x, beta: y, alpha: z, timestamp } = rotationRate;
+    listener({ timestampSec: timestamp, vector: [toRadians(x), toRadians(y), toRadians(z)] });
+  });
 }
 
 /** None of these sensors needs a run-time permission on either platform. */
@@ -40,10 +61,7 @@ export function createDeviceMotionSource(): MotionSource {
           vector: scaleVector(toVector(event), ACCELEROMETER_SCALE),
         }),
       ),
-    subscribeGyroscope: (intervalMs, listener) =>
-      subscribeSensor(Gyroscope, intervalMs, (event) =>
-        listener({ timestampSec: event.timestamp, vector: toVector(event) }),
-      ),
+    subscribeGyroscope: Platform.OS === 'ios' ? subscribeIosGyroscope : subscribeAndroidGyroscope,
     subscribeDeviceMotion(intervalMs, listener) {
       const convertEvent = createDeviceMotionConverter();
       return subscribeSensor(DeviceMotion, intervalMs, (event) => {
