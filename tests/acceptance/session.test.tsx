@@ -1,11 +1,16 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import Papa from 'papaparse';
-import { StyleSheet } from 'react-native';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { TRAIL_DURATION_SEC } from '../../dev/sampleSessions/trailRun';
-import { openNewestSession, renderRecording, renderSession } from '../support/logScreens';
+import {
+  openNewestSession,
+  renderRecording,
+  renderSession,
+  type RenderedApp,
+} from '../support/logScreens';
 import { renderApp } from '../support/renderApp';
 
 /** Starts at 10:42:00, reaches 27.4° of pitch at 11:00:24 and 31.2° of roll at 11:12:31. */
@@ -20,14 +25,26 @@ function dragCursorToEnd() {
   act(() => fireGestureHandler(getByGestureTestId('graph-cursor-pan'), [{ x: 100 }, { x: 1000 }]));
 }
 
+/** Sends the event with which iOS reports the end of a Modal's fade. */
+async function finishSheetDismissal(app: RenderedApp) {
+  if (Platform.OS !== 'ios') return;
+  for (const modal of screen.UNSAFE_getAllByType(Modal)) act(() => modal.props.onDismiss?.());
+  await app.advanceTime(0);
+}
+
+async function exportSession(app: RenderedApp, formatLabel: string) {
+  await app.pressControl('Export');
+  await app.pressControl(formatLabel);
+  await finishSheetDismissal(app);
+}
+
 describe('acceptance check 9: CSV export', () => {
   it('shares a file with a BOM, the header row and about 10 rows', async () => {
     const app = await renderRecording(10_000);
     await app.pressControl('Stop recording');
     await openNewestSession(app);
 
-    await app.pressControl('Export');
-    await app.pressControl('Export CSV');
+    await exportSession(app, 'Export CSV');
 
     const text = Buffer.from(app.services.fileExchange.sharedFiles[0].bytes).toString();
     const { data, errors } = Papa.parse(text, { header: true, skipEmptyLines: true });
@@ -41,8 +58,7 @@ describe('export sheet', () => {
   it('shares a GPX file', async () => {
     const app = await renderSession({});
 
-    await app.pressControl('Export');
-    await app.pressControl('Export GPX');
+    await exportSession(app, 'Export GPX');
 
     expect(app.services.fileExchange.sharedFiles[0].uri).toMatch(/\.gpx$/);
   });
@@ -55,12 +71,31 @@ describe('export sheet', () => {
     expect(screen.getByRole('button', { name: 'Export GPX' })).toBeDisabled();
   });
 
-  it('stays open and reports full storage', async () => {
+  it('holds back the share sheet on iOS while it fades out', async () => {
     const app = await renderSession({});
-    app.services.fileStorage.isFull = true;
 
     await app.pressControl('Export');
     await app.pressControl('Export CSV');
+
+    expect(app.services.fileExchange.sharedFiles).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  });
+
+  it('does not repeat the last export when it is closed without a choice', async () => {
+    const app = await renderSession({});
+    await exportSession(app, 'Export CSV');
+
+    await app.pressControl('Export');
+    await app.pressControl('Close');
+    await finishSheetDismissal(app);
+
+    expect(app.services.fileExchange.sharedFiles).toHaveLength(1);
+  });
+
+  it('reports full storage', async () => {
+    const app = await renderSession({});
+    app.services.fileStorage.isFull = true;
+
+    await exportSession(app, 'Export CSV');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Could not export.*storage is full/);
   });

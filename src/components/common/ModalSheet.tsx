@@ -12,10 +12,18 @@ interface ModalSheetProps {
   title: string;
   /** Called for the close button, a tap outside the sheet and Android's back button. */
   onClose: () => void;
+  /** Called on iOS when the sheet has faded out, and the system can present another. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
-export function ModalSheet({ isVisible, title, onClose, children }: ModalSheetProps): ReactElement {
+export function ModalSheet({
+  isVisible,
+  title,
+  onClose,
+  onDismiss,
+  children,
+}: ModalSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frameInsets = {
     paddingTop: insets.top + spacing.md,
@@ -26,6 +34,7 @@ export function ModalSheet({ isVisible, title, onClose, children }: ModalSheetPr
     <Modal
       visible={isVisible}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,48 +1,52 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
-import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { useLogJob } from '../../hooks/useLogJob';
 import type { ExportFormat } from '../../lib/logging/jobTypes';
-import type { SessionDetail } from '../../lib/logging/logTypes';
 import { Divider } from '../common/Divider';
 import { ModalSheet } from '../common/ModalSheet';
 import { SettingRow } from '../common/SettingRow';
-import { JobStatus } from '../log/JobStatus';
 
 interface ExportSheetProps {
-  detail: SessionDetail;
   isVisible: boolean;
+  hasRoute: boolean;
+  /** Called once the sheet has closed. */
+  onSelect: (format: ExportFormat) => void;
   onClose: () => void;
 }
 
-export function ExportSheet({ detail, isVisible, onClose }: ExportSheetProps): ReactElement {
-  const { logging } = useAppRuntime().controllers;
-  const job = useLogJob();
-  const isExporting = job.state.status === 'running';
-  const hasRoute = detail.routeSegments.length > 0;
+export function ExportSheet({
+  isVisible,
+  hasRoute,
+  onSelect,
+  onClose,
+}: ExportSheetProps): ReactElement {
+  const [pendingFormat, setPendingFormat] = useState<ExportFormat | null>(null);
 
-  // This sheet stays open under the share sheet, which iOS cannot present from a closing Modal.
-  async function exportSession(format: ExportFormat): Promise<void> {
-    const { status } = await job.runJob('export', (options) =>
-      logging.exportSession(detail.session.id, format, options),
-    );
-    if (status === 'done') onClose();
+  // iOS cannot present the share sheet from a closing Modal. Nor can the Modal close afterwards:
+  // with the share sheet still up, iOS dismisses that instead, and the empty Modal takes all touches.
+  function selectFormat(format: ExportFormat): void {
+    onClose();
+    if (Platform.OS === 'ios') setPendingFormat(format);
+    else onSelect(format);
   }
 
-  function closeSheet(): void {
-    job.dismissJob();
-    onClose();
+  function submitPendingFormat(): void {
+    if (pendingFormat !== null) onSelect(pendingFormat);
+    setPendingFormat(null);
   }
 
   return (
-    <ModalSheet isVisible={isVisible} title="Export session" onClose={closeSheet}>
-      <JobStatus job={job} />
+    <ModalSheet
+      isVisible={isVisible}
+      title="Export session"
+      onClose={onClose}
+      onDismiss={submitPendingFormat}
+    >
       <SettingRow
         icon="grid-outline"
         label="Export CSV"
         hint="Every sample as a row, for a spreadsheet."
-        disabled={isExporting}
-        onPress={() => void exportSession('csv')}
+        onPress={() => selectFormat('csv')}
       />
       <Divider />
       <SettingRow
@@ -53,8 +57,8 @@ export function ExportSheet({ detail, isVisible, onClose }: ExportSheetProps): R
             ? 'The route and its warnings, for a map app.'
             : 'Needs a route, and this session has no position.'
         }
-        disabled={isExporting || !hasRoute}
-        onPress={() => void exportSession('gpx')}
+        disabled={!hasRoute}
+        onPress={() => selectFormat('gpx')}
       />
     </ModalSheet>
   );

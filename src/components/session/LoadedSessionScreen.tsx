@@ -18,7 +18,7 @@ interface LoadedSessionScreenProps {
 
 export function LoadedSessionScreen({ detail }: LoadedSessionScreenProps): ReactElement {
   const title = useSessionTitle(detail.session);
-  const eraseJob = useLogJob();
+  const job = useLogJob();
   const [size, onLayout] = useMeasuredSize();
   return (
     <ScreenContainer
@@ -27,13 +27,13 @@ export function LoadedSessionScreen({ detail }: LoadedSessionScreenProps): React
       isScrollable={false}
       headerAction={
         <View style={styles.actions}>
-          {detail.session.sampleCount > 0 && <ExportButton detail={detail} />}
-          <EraseSessionButton session={detail.session} job={eraseJob} />
+          {detail.session.sampleCount > 0 && <ExportButton detail={detail} job={job} />}
+          <EraseSessionButton session={detail.session} job={job} />
         </View>
       }
     >
       <View testID="session-area" onLayout={onLayout} style={styles.content}>
-        <JobStatus job={eraseJob} />
+        <JobStatus job={job} />
         {size && <SessionReview detail={detail} size={size} />}
       </View>
     </ScreenContainer>
