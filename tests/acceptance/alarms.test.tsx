@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createMp3Bytes } from '../../dev/fakes/fakeAlarmPlayer';
 import { renderApp } from '../support/renderApp';
@@ -168,6 +169,13 @@ describe('the Alarms screen', () => {
       expect(app.services.alarmPlayer.getPlayingSources()).toEqual([]);
     },
   );
+
+  it('saves a typed limit when the keyboard hides without a blur event', async () => {
+    const app = await renderAlarmsScreen();
+    fireEvent.changeText(screen.getByLabelText('Driver side down danger'), '22');
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+    expect(getSavedConfigs(app).rollDriver.dangerDeg).toBe(22);
+  });
 
   it('refuses a file over 50 MB inline', async () => {
     const app = await renderAlarmsScreen();

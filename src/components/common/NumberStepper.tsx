@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, radii, sizes, typography } from '../../constants/theme';
 import { useSelectionFeedback } from '../../hooks/useSelectionFeedback';
@@ -51,9 +51,15 @@ export function NumberStepper({
     commitValue(clampNumber((typedValue ?? value) + change, min, max)),
   );
 
-  // Leaving the screen with the keyboard open sends no blur event.
-  const commitOnUnmount = useEffectEvent(commitTypedText);
-  useEffect(() => () => commitOnUnmount(), []);
+  // No blur event follows when Android's back button hides the keyboard, or when the screen closes.
+  const endTyping = useEffectEvent(commitTypedText);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => endTyping());
+    return () => {
+      subscription.remove();
+      endTyping();
+    };
+  }, []);
 
   return (
     <View style={[styles.container, isFocused && styles.focused, hasError && styles.invalid]}>
