@@ -1,6 +1,6 @@
 import * as ExpoOrientation from 'expo-screen-orientation';
 import { DeviceMotion } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createDeviceScreenRotation } from './deviceScreenRotation';
 
@@ -67,6 +67,15 @@ describe('on iOS', () => {
     emitEvent({ orientationLock: 0, orientationInfo: { orientation: 3 } });
     emitEvent({ orientationLock: 0, orientationInfo: { orientation: 0 } });
     expect(listener.mock.calls).toEqual([['reverseLandscape']]);
+  });
+
+  it('reports a rotation that happened in the background', async () => {
+    const addAppStateListener = jest.spyOn(AppState, 'addEventListener');
+    const reported = new Promise(createDeviceScreenRotation().subscribe);
+    getOrientationAsync.mockResolvedValue(Orientation.LANDSCAPE_RIGHT);
+    const [, emitAppState] = addAppStateListener.mock.lastCall;
+    emitAppState('active');
+    expect(await reported).toBe('landscape');
   });
 });
 

@@ -1,6 +1,6 @@
 import * as ExpoOrientation from 'expo-screen-orientation';
 import { DeviceMotion } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { OrientationLock, ScreenOrientation, ScreenRotation } from '../ScreenRotation';
 import type { Unsubscribe } from '../types';
@@ -38,12 +38,27 @@ function queryOrientation(): Promise<ExpoOrientation.Orientation> {
   return ExpoOrientation.getOrientationAsync().catch(() => ExpoOrientation.Orientation.UNKNOWN);
 }
 
-function subscribeOrientationEvents(listener: OrientationListener): Unsubscribe {
-  const subscription = ExpoOrientation.addOrientationChangeListener(({ orientationInfo }) => {
-    const orientation = ORIENTATIONS[orientationInfo.orientation];
-    if (orientation) listener(orientation);
-  });
-  return () => subscription.remove();
+/** iOS sends no event for a rotation in the background, so each return queries the orientation. */
+function subscribeIosOrientation(listener: OrientationListener): Unsubscribe {
+  let isSubscribed = true;
+
+  function reportOrientation(expoOrientation: ExpoOrientation.Orientation): void {
+    const orientation = ORIENTATIONS[expoOrientation];
+    if (orientation && isSubscribed) listener(orientation);
+  }
+
+  const subscriptions = [
+    ExpoOrientation.addOrientationChangeListener(({ orientationInfo }) =>
+      reportOrientation(orientationInfo.orientation),
+    ),
+    AppState.addEventListener('change', (status) => {
+      if (status === 'active') void queryOrientation().then(reportOrientation);
+    }),
+  ];
+  return () => {
+    isSubscribed = false;
+    for (const subscription of subscriptions) subscription.remove();
+  };
 }
 
 /**
@@ -84,7 +99,7 @@ export function createDeviceScreenRotation(): ScreenRotation {
   const isAndroid = Platform.OS === 'android';
   return {
     getOrientation: async () => ORIENTATIONS[await queryOrientation()] ?? 'portrait',
-    subscribe: isAndroid ? pollAndroidOrientation : subscribeOrientationEvents,
+    subscribe: isAndroid ? pollAndroidOrientation : subscribeIosOrientation,
     lockOrientation: (lock) =>
       isAndroid && lock === 'auto'
         ? ExpoOrientation.lockPlatformAsync({
