@@ -55,6 +55,13 @@ describe('the Sensors screen', () => {
     expect(app.stores.settings.getState()[settingKey]).toBe(3);
   });
 
+  it('gives a screen reader the value of a slider, not its step index', async () => {
+    await renderApp({ initialUrl: SENSORS_URL, settings: { spikeThresholdDeg: 7 } });
+    expect(screen.getByLabelText('Spike threshold')).toHaveProp('accessibilityValue', {
+      text: '7°',
+    });
+  });
+
   it('disables the modes whose sensor is missing, and selects the accelerometer', async () => {
     const services = await createFakeServices();
     services.motion.availability = { accelerometer: true, gyroscope: false, deviceMotion: false };

@@ -46,7 +46,8 @@ export function SliderRow({
       </View>
       <Slider
         accessibilityLabel={label}
-        aria-valuetext={valueText}
+        // The native slider ignores aria-valuetext, which only View translates.
+        accessibilityValue={{ text: valueText }}
         disabled={disabled}
         // The slider counts whole steps, because the native ones hold 32-bit floats.
         value={toStepIndex(dragStartValue ?? value)}
@@ -71,6 +72,7 @@ export function SliderRow({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   value: { flexShrink: 0 },
-  slider: { height: sizes.touchTarget },
+  // This styles a wrapper. As a row, it stretches Android's thin seek bar to the whole touch target.
+  slider: { flexDirection: 'row', height: sizes.touchTarget },
   disabled: { opacity: opacities.disabled },
 });
