@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'space-around',
+    alignItems: 'flex-start',
     gap: spacing.sm,
   },
   option: { flexGrow: 1, flexBasis: MIN_OPTION_WIDTH },
