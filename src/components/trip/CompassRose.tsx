@@ -4,8 +4,8 @@ import Animated from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors, opacities, radii } from '../../constants/theme';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useCompassRotationStyle } from '../../hooks/useCompassRotationStyle';
+import { useFocusedAppStore } from '../../hooks/useFocusedAppStore';
 import { DIAL_VIEW_BOX } from '../../lib/gauge/dialGeometry';
 import { formatHeading } from '../../utils/positionFormatters';
 import { GaugeText } from '../gauge/GaugeText';
@@ -21,7 +21,7 @@ interface CompassRoseProps {
 
 /** A compass that turns the vehicle's heading to the pointer at the top. */
 export function CompassRose({ size }: CompassRoseProps): ReactElement {
-  const heading = useAppStore(
+  const heading = useFocusedAppStore(
     'position',
     (state) =>
       state.heading && { ...state.heading, headingDeg: Math.round(state.heading.headingDeg) },
