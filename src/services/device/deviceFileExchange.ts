@@ -13,11 +13,11 @@ export function createDeviceFileExchange(): FileExchange {
       const result = await getDocumentAsync({ type: MIME_TYPES[kind], copyToCacheDirectory: true });
       const asset = result.assets?.[0];
       if (!asset) return null;
-      // Some Android providers report no size.
+      // On Android, `asset.size` is the provider's claim, which can be missing or wrong.
       return {
         uri: asset.uri,
         name: asset.name,
-        sizeBytes: asset.size ?? new File(asset.uri).size,
+        sizeBytes: new File(asset.uri).size,
       };
     },
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
