@@ -12,7 +12,8 @@ export function createDeviceSystemBridge(): SystemBridge {
     openAppSettings: () => void Linking.openSettings(),
     announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
     hideSplashScreen,
-    // React Native's setImmediate is a microtask, so it would not let sensor events through.
+    // Waits for the next frame, or on Android for the app to return to the foreground. Neither
+    // setImmediate nor requestIdleCallback returns to the queue of Android's DeviceMotion events.
     yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve, 0)),
   };
 }
