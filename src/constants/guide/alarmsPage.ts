@@ -11,7 +11,7 @@ export const ALARMS_PAGE: GuidePage = {
 1. Open **Settings**, then **Alarms**.
 2. Under **Starting points**, pick the one nearest your vehicle.
 3. For each direction, set **Warning** where you want the gauge to turn yellow.
-4. Set **Danger** higher. There the gauge turns red, and the phone sounds and vibrates.
+4. Set **Danger** higher. There the gauge turns red, and after the delay the phone sounds and vibrates.
 `,
     },
     {
@@ -40,7 +40,7 @@ The alarm plays on silent and turns music down. With Bluetooth connected it goes
 2. To have the alarm on every screen, tap **Record** or **Start trip**.
 3. Keep Sidehill on screen. Locking the phone or switching apps pauses the alarm.
 
-If you open Sidehill with the phone already past a danger limit, as in your hand, it stays quiet until the angle has come under that limit once. Recording or starting a trip arms it at once.
+If you open Sidehill, or come back after five minutes away, with the phone already past a danger limit, it stays quiet until roll and pitch have both come under their limits. Recording or starting a trip arms it at once.
 `,
     },
   ],

@@ -30,7 +30,7 @@ Do it again whenever you move the mount or turn the phone in it.
       drawingId: 'mountAngle',
       markdown: `
 1. Set level first. Keep location and **Motion correction** on.
-2. Drive on an ordinary road, speeding up and braking as usual.
+2. Drive for a few minutes on an ordinary road, speeding up and braking as usual. A crawl is not enough.
 3. Look under **Mount angle** for **Learned while driving**.
 
 You can also set the angle by hand with **Screen faces**. Without it, some roll shows as pitch, and the alarm can come late.

@@ -13,7 +13,7 @@ export const MODES_PAGE: GuidePage = {
 3. If the reading drifts on your phone, try **Gravity removed**.
 4. Without a gyroscope, use **Accelerometer**, or **Flat orientation** for a phone lying flat. Trust these two only when parked or crawling.
 
-A mode is greyed out when your phone has no sensor for it.
+Motion correction is best with location on. Open Sidehill before you move off: opened in a bend, it can be 10° out at first. A mode is greyed out when your phone has no sensor for it.
 `,
     },
     {

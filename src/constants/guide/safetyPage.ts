@@ -31,7 +31,7 @@ Sidehill measures the angle. It can’t know where your vehicle tips, and a roll
 2. Slow down smoothly, and stop where it is safe.
 3. Look at the line on foot, or ask a spotter, before you go on.
 
-Change settings only while parked.
+Change settings only while parked. With the screen on **Auto**, a vehicle lying on its side is taken for a turned phone and can read level. The gauge recovers once the vehicle is upright.
 `,
     },
     {
@@ -40,7 +40,7 @@ Change settings only while parked.
 1. Treat **Sensor stalled** as unknown, never as safe. Sidehill can’t see a new lean.
 2. Stop, then close Sidehill and open it again.
 
-An alarm that was already sounding goes on until you tap **Mute**.
+An alarm that was already sounding goes on until you tap **Mute**. On Android, setting the clock back also stalls the sensor.
 `,
     },
   ],

@@ -12,16 +12,20 @@ export const TRIP_PAGE: GuidePage = {
 2. Wait for **Good GPS**, then tap **Start trip**.
 3. Tap **Pause** for a stop, or **Reset** to go back to zero.
 
-GPS needs open sky, but no mobile signal. Tilt and alarms need neither.
+GPS needs open sky, but no mobile signal. Tilt and alarms work without either.
+
+Keep Sidehill on screen. A stretch driven with it hidden counts as a straight line, and the timer can stop while the phone sleeps.
 `,
     },
     {
       title: 'Set up compass and elevation',
       markdown: `
 1. Open **Settings**, then **Sensors**.
-2. Choose **GPS bearing** for your direction of travel, or **Magnetic** for a heading while parked. A magnetic mount can upset it.
+2. Choose **GPS bearing** for your direction of travel, or **Magnetic** for a heading while parked or crawling. A magnetic mount can upset it.
 3. Choose **True north** to match a map.
-4. If your phone has one, choose **Barometer** for a steadier elevation.
+4. If your phone has one, choose **Barometer** for a steadier elevation. It needs one good GPS fix to start from.
+
+GPS bearing shows a dash below walking pace, and points behind you when you reverse.
 `,
     },
     {
