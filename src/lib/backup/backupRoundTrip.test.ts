@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { getJobValue, startLogApp } from '../../../tests/support/startLogApp';
+import { createRun, getJobValue, startLogApp } from '../../../tests/support/startLogApp';
 import { createLogDatabase } from '../logging/database/logDatabase';
 import { createMeasurement } from '../logging/recording/measurement';
 import { saveBatch } from '../logging/recording/saveBatch';
@@ -29,7 +29,7 @@ const readingArbitrary = fc.record({
     fc.record({
       lat: createNumberArbitrary(-90, 90),
       lon: createNumberArbitrary(-180, 180),
-      accuracyM: fc.constant(5),
+      accuracyM: fc.constantFrom(5, 40),
       speedMps: fc.constant(2),
     }),
   ),
@@ -82,6 +82,15 @@ describe('a backup', () => {
       }),
       { numRuns: 30 },
     );
+  });
+
+  it('keeps the distance unknown for a session whose fixes were all too inaccurate', async () => {
+    const run = createRun();
+    run.session.distanceM = null;
+    const sourceApp = await startWithRecordedRuns([run]);
+    const targetApp = await startLogApp();
+    await targetApp.restoreFile(await sourceApp.exportBackupText());
+    expect(await targetApp.logging.listSessions()).toMatchObject([{ distanceM: null }]);
   });
 
   it('is not written past the size limit, counted in bytes', () => {

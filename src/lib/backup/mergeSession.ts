@@ -12,6 +12,7 @@ import type { AddProgress } from '../logging/runJob';
 import { hasPosition } from '../logging/sampleGaps';
 import { combineKnownValues, includeAngles, mergeExtremes } from '../logging/sessionExtremes';
 import { addTripSegment, type Odometer } from '../trip/addTripSegment';
+import type { BackupSession } from './recordSchemas';
 import type { StagedSession } from './stagedSession';
 
 /** A logged position has no accuracy or speed. It is trusted, and only long segments count. */
@@ -74,7 +75,7 @@ async function measureDistanceM(
 export async function mergeSession(
   database: LogDatabase,
   staged: StagedSession,
-  backupSession: LogSession,
+  backupSession: BackupSession,
   addProgress: AddProgress,
 ): Promise<StoredSession | null> {
   const { localSession, newSampleCount } = staged;
@@ -89,7 +90,7 @@ export async function mergeSession(
     sampleCount: (localSession?.sampleCount ?? 0) + newSampleCount,
   };
   if (localSession) await copyRecords(database, localSession, session.dataSetId, addProgress);
-  if (backupSession.distanceM === null) {
+  if (backupSession.isDistanceOmitted) {
     const measuredDistanceM = await measureDistanceM(database, session, addProgress);
     session.distanceM = combineKnownValues(Math.max, session.distanceM, measuredDistanceM);
   }

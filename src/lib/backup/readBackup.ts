@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { FileReader } from '../../services/FileStorage';
-import type { LogEpisode, LogSample, LogSession } from '../logging/logTypes';
+import type { LogEpisode, LogSample } from '../logging/logTypes';
 import { BACKUP_VERSION } from './backupFormat';
 import {
   createBackupParser,
@@ -9,7 +9,13 @@ import {
   type BackupParser,
   type ListItem,
 } from './backupParser';
-import { episodeSchema, sampleSchema, sessionSchema, type WithSessionId } from './recordSchemas';
+import {
+  episodeSchema,
+  sampleSchema,
+  sessionSchema,
+  type BackupSession,
+  type WithSessionId,
+} from './recordSchemas';
 import {
   createInvalidRecordError,
   createInvalidValueError,
@@ -23,7 +29,7 @@ import {
 const CHUNK_SIZE_BYTES = 4096;
 
 export interface BackupRecords {
-  sessions: LogSession[];
+  sessions: BackupSession[];
   samples: WithSessionId<LogSample>[];
   episodes: WithSessionId<LogEpisode>[];
 }

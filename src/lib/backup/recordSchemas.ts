@@ -6,6 +6,11 @@ import { MAX_ELEVATION_M, MAX_PITCH_DEG, MAX_ROLL_DEG } from '../logging/valueLi
 
 export type WithSessionId<Record> = Record & { sessionId: string };
 
+export interface BackupSession extends LogSession {
+  /** The record has no `distanceM` key. An explicit null means that no fix was accurate enough. */
+  isDistanceOmitted: boolean;
+}
+
 const MAX_TIME_MS = Date.parse('9999-12-31T23:59:59.999Z');
 
 function createSignedSchema(maxMagnitude: number): z.ZodNumber {
@@ -56,7 +61,7 @@ export const sessionSchema = z
     sampleCount: z.int().nonnegative(),
     mode: z.string().max(200),
     driverSide: createOptionalSchema(z.enum(['left', 'right'])),
-    distanceM: createOptionalSchema(z.number().nonnegative()),
+    distanceM: z.number().nonnegative().nullish(),
     maxPitch: createOptionalSchema(pitchSchema),
     minPitch: createOptionalSchema(pitchSchema),
     maxRoll: createOptionalSchema(rollSchema),
@@ -66,7 +71,7 @@ export const sessionSchema = z
     ({ startedAt, endedAt }) => endedAt === null || endedAt >= startedAt,
     REVERSED_TIMES_MESSAGE,
   )
-  .transform((record): LogSession => ({
+  .transform((record): BackupSession => ({
     id: record.id,
     startedAtMs: record.startedAt,
     endedAtMs: record.endedAt ?? record.startedAt,
@@ -74,7 +79,8 @@ export const sessionSchema = z
     sampleCount: record.sampleCount,
     mode: record.mode,
     driverSide: record.driverSide,
-    distanceM: record.distanceM,
+    distanceM: record.distanceM ?? null,
+    isDistanceOmitted: record.distanceM === undefined,
     maxPitchDeg: record.maxPitch,
     minPitchDeg: record.minPitch,
     maxRollDeg: record.maxRoll,

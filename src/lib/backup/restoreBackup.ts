@@ -3,19 +3,19 @@ import type { FileStorage } from '../../services/FileStorage';
 import type { LogDatabase } from '../logging/database/logDatabase';
 import { saveSessions, type StoredSession } from '../logging/database/sessionTable';
 import type { RestoreReport } from '../logging/jobTypes';
-import type { LogSession } from '../logging/logTypes';
 import { createProgressCounter, type ReportProgress } from '../logging/runJob';
 import type { Settings } from '../settings/settingsSchema';
 import { MAX_BACKUP_SIZE_BYTES } from './backupFormat';
 import { mergeBackupSettings } from './backupSettings';
 import { mergeSession } from './mergeSession';
 import { readBackup } from './readBackup';
+import type { BackupSession } from './recordSchemas';
 import { createMissingSessionError, InvalidBackupError, REFUSAL_CAUSES } from './restoreErrors';
 import { createRestoreStage } from './restoreStage';
 import type { StagedSession } from './stagedSession';
 
 /** The share of a restore's time that reading the file takes. Merging takes the rest. */
-const READ_PROGRESS_SHARE = 0.85;
+const READ_PROGRESS_SHARE = 0.8;
 
 interface RestoreContext {
   database: LogDatabase;
@@ -38,7 +38,7 @@ async function stageFile(
   return { stagedSessions: await stage.finishStaging(), backupSettings };
 }
 
-function getBackupSession({ backupSession, sessionId }: StagedSession): LogSession {
+function getBackupSession({ backupSession, sessionId }: StagedSession): BackupSession {
   if (!backupSession) throw createMissingSessionError(sessionId);
   return backupSession;
 }

@@ -3,13 +3,14 @@ import { createDataSet } from '../logging/database/dataSetTable';
 import { listEpisodes, saveEpisodes } from '../logging/database/episodeTable';
 import { findStoredSampleIds, insertSamples } from '../logging/database/sampleTable';
 import type { StoredSession } from '../logging/database/sessionTable';
-import type { LogEpisode, LogSample, LogSession } from '../logging/logTypes';
+import type { LogEpisode, LogSample } from '../logging/logTypes';
+import type { BackupSession } from './recordSchemas';
 
 /** What a backup holds for one session id, beyond what this phone already has. */
 export interface StagedSession {
   sessionId: string;
   /** Null until the session's own record is read, which can be after its samples. */
-  backupSession: LogSession | null;
+  backupSession: BackupSession | null;
   localSession: StoredSession | null;
   /** The unreferenced data set that holds the new records. Null while there are none. */
   dataSetId: number | null;
