@@ -50,6 +50,18 @@ describe('tilt while driving', () => {
     );
     expect(measurePeakErrorDeg(samples, 10)).toBeLessThan(0.5);
   });
+
+  it('stays accurate when reversing at 30 km/h', () => {
+    const samples = recordMotion(
+      (timeSec) =>
+        createBodyState({
+          speedMps: -8.3 * (computeRamp(timeSec, 10, 15) - computeRamp(timeSec, 30, 34)),
+          headingDeg: 40 * computeRamp(timeSec, 18, 26),
+        }),
+      40,
+    );
+    expect(measurePeakErrorDeg(samples, 10)).toBeLessThan(0.5);
+  });
 });
 
 describe('faulty GPS speed', () => {

@@ -18,6 +18,6 @@ describe('createGpsSpeedMeasurement', () => {
   });
 
   it('takes a road speed as forward, whatever the estimate', () => {
-    expect(createGpsSpeedMeasurement(createSpeedEstimate(-10, 0.2), 10).value).toBe(10);
+    expect(createGpsSpeedMeasurement(createSpeedEstimate(-12, 0.2), 12).value).toBe(12);
   });
 });

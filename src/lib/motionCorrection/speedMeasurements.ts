@@ -10,7 +10,8 @@ const GPS_SPEED_SIGMA_MPS = 0.3;
 const ZERO_SPEED_SIGMA_MPS = 0.7;
 /** Reversing is as likely as going forward at a crawl, and rare above this speed. */
 const TYPICAL_REVERSE_SPEED_MPS = 3;
-const MAX_REVERSE_SPEED_MPS = 6;
+/** 40 km/h, about the top speed of a reverse gear. */
+const MAX_REVERSE_SPEED_MPS = 11;
 /**
  * Without GPS the speed is only known to stay bounded. Applied five times a second, this takes
  * about 20 s to act, so braking passes and a pitch error, whose speed grows without end, does not.
