@@ -100,6 +100,12 @@ describe('dispose', () => {
     expect(screenControl).toMatchObject({ brightness: null, isKeptAwake: false });
   });
 
+  it('leaves full screen', async () => {
+    const { controller, screenControl } = await startController({ fullScreen: true });
+    controller.dispose();
+    expect(screenControl.isFullScreen).toBe(false);
+  });
+
   it('stops following the settings and the lifecycle', async () => {
     const { controller, lifecycle, screenControl, stores } = await startController();
     controller.dispose();

@@ -57,6 +57,8 @@ export function startScreenController(
   return {
     dispose() {
       for (const unsubscribe of subscriptions) unsubscribe();
+      // expo-navigation-bar skips a repeated value, so a restart could not hide a new window's bar.
+      screenControl.setFullScreen(false);
       void Promise.allSettled([
         screenControl.setBrightness(null),
         screenControl.setKeepAwake(false),
