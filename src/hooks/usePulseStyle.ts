@@ -1,28 +1,16 @@
-import { useEffect } from 'react';
-import type { ViewStyle } from 'react-native';
-import {
-  cancelAnimation,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { css, useReducedMotion } from 'react-native-reanimated';
 
-const HALF_PERIOD_MS = 700;
-const MIN_OPACITY = 0.35;
-const REPEAT_FOREVER = -1;
+const styles = css.create({
+  pulse: {
+    animationName: { to: { opacity: 0.35 } },
+    animationDuration: '700ms',
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  },
+});
 
-/** Returns an animated style whose opacity pulses, or stays at 1 under Reduce Motion. */
-export function usePulseStyle(): ReturnType<typeof useAnimatedStyle<ViewStyle>> {
-  const isMotionReduced = useReducedMotion();
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    if (isMotionReduced) return;
-    opacity.set(
-      withRepeat(withTiming(MIN_OPACITY, { duration: HALF_PERIOD_MS }), REPEAT_FOREVER, true),
-    );
-    return () => cancelAnimation(opacity);
-  }, [isMotionReduced, opacity]);
-  return useAnimatedStyle<ViewStyle>(() => ({ opacity: opacity.get() }));
+/** Returns a style that pulses an Animated.View, or null under Reduce Motion. */
+export function usePulseStyle(): typeof styles.pulse | null {
+  return useReducedMotion() ? null : styles.pulse;
 }

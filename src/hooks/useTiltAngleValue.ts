@@ -1,11 +1,13 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { getAxisAngleDeg, type TiltAxis } from '../lib/tilt/tiltState';
+import { roundToDecimals } from '../utils/math';
 import { useAppRuntime } from './useAppRuntime';
 
-function keepAngle(angleDeg: number): number {
-  return angleDeg;
+function roundToDisplayPrecision(angleDeg: number): number {
+  return roundToDecimals(angleDeg, 1);
 }
 
 /**
@@ -14,19 +16,24 @@ function keepAngle(angleDeg: number): number {
  */
 export function useTiltAngleValue(
   axis: TiltAxis,
-  mapAngle: (angleDeg: number) => number = keepAngle,
+  mapAngle: (angleDeg: number) => number = roundToDisplayPrecision,
 ): SharedValue<number | null> {
   const store = useAppRuntime().stores.tilt;
   const sharedValue = useSharedValue<number | null>(null);
 
-  useEffect(() => {
+  const subscribeToReadings = useCallback(() => {
+    // Each write crosses to the UI thread, so an unchanged value is not written again.
+    let writtenValue: number | null | undefined;
     function copyReading(): void {
       const { reading } = store.getState();
-      sharedValue.set(reading && mapAngle(getAxisAngleDeg(reading, axis)));
+      const value = reading && mapAngle(getAxisAngleDeg(reading, axis));
+      if (value !== writtenValue) sharedValue.set(value);
+      writtenValue = value;
     }
     copyReading();
     return store.subscribe(copyReading);
   }, [store, sharedValue, axis, mapAngle]);
+  useFocusEffect(subscribeToReadings);
 
   return sharedValue;
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAppStore } from '../../hooks/useAppStore';
+import { useFocusedAppStore } from '../../hooks/useFocusedAppStore';
 import type { StripLayout } from '../../lib/gauge/gaugeLayout';
 import type { CardPalette } from '../../lib/gauge/gaugePalette';
 import type { StoreStates } from '../../lib/runtime/appStores';
 import type { FormattedQuantity } from '../../utils/formatters';
+import { AppText } from '../common/AppText';
 import { GaugeText } from './GaugeText';
 
 const UNIT_FONT_SCALE = 0.7;
@@ -31,7 +32,7 @@ export function StripField<Name extends keyof StoreStates>({
   layout,
   palette,
 }: StripFieldProps<Name>): ReactElement {
-  const { value, unit } = useAppStore(storeName, formatState);
+  const { value, unit } = useFocusedAppStore(storeName, formatState);
   return (
     <View accessible style={{ minWidth: widthEm * layout.valueFontSize }}>
       <GaugeText variant="labelSmall" color={palette.secondaryText} fontSize={layout.labelFontSize}>
@@ -45,11 +46,13 @@ export function StripField<Name extends keyof StoreStates>({
       >
         {value}
         {unit !== undefined && (
-          <GaugeText
+          // Not a GaugeText: on Android a nested line height would apply to the whole line.
+          <AppText
             variant="number"
             color={palette.secondaryText}
-            fontSize={UNIT_FONT_SCALE * layout.valueFontSize}
-          >{` ${unit}`}</GaugeText>
+            allowFontScaling={false}
+            style={{ fontSize: UNIT_FONT_SCALE * layout.valueFontSize }}
+          >{` ${unit}`}</AppText>
         )}
       </GaugeText>
     </View>

@@ -60,7 +60,7 @@ export function TiltDial({
       <Animated.View
         testID={`${axis}-vehicle`}
         renderToHardwareTextureAndroid
-        style={[StyleSheet.absoluteFill, turnStyle]}
+        style={[styles.turningLayer, turnStyle]}
       >
         <Svg width={size} height={size} viewBox={DIAL_VIEW_BOX}>
           <Path
@@ -81,5 +81,7 @@ export function TiltDial({
 }
 
 const styles = StyleSheet.create({
+  // A hidden back face gives the view its own layer, so a turn does not redraw the vehicle.
+  turningLayer: { position: 'absolute', inset: 0, backfaceVisibility: 'hidden' },
   vehicle: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
 });

@@ -9,7 +9,7 @@ extend([a11yPlugin]);
 
 const MIN_TEXT_CONTRAST = 4.5;
 /** Tried in order: a card is only as opaque as its text needs. */
-const CARD_OPACITIES = [0.45, 0.55, 0.65, 0.75, 0.85];
+const CARD_OPACITIES = [0.55, 0.65, 0.75, 0.85];
 const MAX_CARD_OPACITY = 0.92;
 const TEXT_CORRECTION_STEPS = [0, 0.1, 0.2, 0.3, 0.45, 0.6, 0.8];
 
