@@ -24,6 +24,8 @@ export type FaultName = (typeof FAULTS)[number]['name'];
 
 const phoneStateSchema = z.object({
   hasLaunched: z.boolean().catch(false),
+  /** Starts on level ground with the engine off, instead of on the trail drive. */
+  startsParked: z.boolean().catch(false),
   faults: z.array(z.enum(FAULTS.map(({ name }) => name))).catch([]),
   locationPermission: z.enum(['notAsked', 'denied', 'approximate', 'precise']).catch('precise'),
   mount: z

@@ -15,7 +15,7 @@ import { injectServiceFaults } from './injectServiceFaults';
 import { loadHostServices } from './loadHostServices';
 import { PHONE_STORE, type PhoneState } from './phoneState';
 
-const ENGINE_VIBRATION_MPS2 = 0.15;
+const TRAIL_CONTROLS = { scenario: computeTrailPose, vibrationMps2: 0.15 };
 
 interface PreviewViewState {
   isPanelVisible: boolean;
@@ -40,13 +40,10 @@ export async function startPreview(): Promise<Preview> {
   const lifecycle = createFakeLifecycle();
   host.lifecycle.subscribe(lifecycle.setState);
 
+  const { mount, startsParked } = phone.getState();
   const simulator = startSimulator(
     { ...sensors, lifecycle, clock: host.clock },
-    {
-      scenario: computeTrailPose,
-      mount: phone.getState().mount,
-      vibrationMps2: ENGINE_VIBRATION_MPS2,
-    },
+    startsParked ? { mount } : { mount, ...TRAIL_CONTROLS },
   );
   applyPhoneState(phone.getState(), sensors, simulator);
   phone.subscribe((state) => {

@@ -68,6 +68,10 @@ void test('Android leaves the orientation to the app', () => {
   );
 });
 
+void test('Android keeps the activity when an input device connects', () => {
+  assert.match(application?.activity?.[0]?.$['android:configChanges'] ?? '', /\bnavigation\b/);
+});
+
 void test('iOS supports portrait and both landscapes', () => {
   assert.deepEqual(infoPlist.UISupportedInterfaceOrientations, [
     'UIInterfaceOrientationPortrait',

@@ -4,6 +4,8 @@ import { SCREEN_SIZES } from './support/screenSizes';
 
 const HIDE_SIMULATOR_CSS = '[data-testid="simulator-handle"] { display: none !important; }';
 
+test.use({ reducedMotion: 'reduce' });
+
 for (const [name, openState] of Object.entries(SCREEN_STATES)) {
   test(`capture ${name}`, async ({ app, page }) => {
     await openState(app);

@@ -27,14 +27,16 @@ async function measureDrawingErrorsDeg() {
   return errorsDeg;
 }
 
-test('the preview opens on a moving gauge', async ({ app: { page } }) => {
+test('the preview opens on a moving gauge', async ({ app, page }) => {
+  await app.setPhoneState({ startsParked: false });
   await page.reload();
   const rollValue = page.getByTestId('roll-value');
   await expect(rollValue).toHaveText(/\d/);
   await expect(rollValue).not.toHaveText(await rollValue.innerText());
 });
 
-test('the drawn vehicle follows the number on a slow processor', async ({ app: { page } }) => {
+test('the drawn vehicle follows the number on a slow processor', async ({ app, page }) => {
+  await app.setPhoneState({ startsParked: false });
   await page.reload();
   await expect(page.getByTestId('roll-max')).toHaveText(/\d/);
   const devTools = await page.context().newCDPSession(page);

@@ -4,6 +4,8 @@ import { expect, test } from './support/fixtures';
 import { scaleSystemText } from './support/scaleSystemText';
 import { SCREEN_SIZES } from './support/screenSizes';
 
+test.use({ reducedMotion: 'reduce' });
+
 for (const [name, openState] of Object.entries(SCREEN_STATES)) {
   test(`${name} fits every screen size and text size`, async ({ app, page }) => {
     await openState(app);

@@ -14,6 +14,15 @@ import {
 
 const GUIDE_PAGE_IDS = ['mounting', 'calibration', 'modes', 'alarms', 'trip', 'logging', 'safety'];
 
+const rockVehicle = (app) =>
+  app.page.evaluate(() =>
+    sidehill.simulator.playScenario((timeSec) => ({
+      rollDeg: 8 * Math.sin(3 * timeSec),
+      pitchDeg: 0,
+      headingDeg: 247,
+      speedMps: 0,
+    })),
+  );
 const openSettings = pressControl('Settings', 'tab');
 const openSettingsRow = (label: string) => combineSteps(openSettings, pressControl(label));
 const openSlopeCalibration = combineSteps(
@@ -35,8 +44,8 @@ export const SETTINGS_STATES: ScreenStates = {
   ),
   'calibrate-moved': combineSteps(
     pressControl('Calibrate'),
+    rockVehicle,
     pressControl('Set level'),
-    tiltVehicle(15, 0),
     waitForText('The phone moved'),
   ),
   'calibrate-no-sensor': combineSteps(

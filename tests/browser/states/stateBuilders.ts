@@ -20,7 +20,8 @@ export function pressControl(name: string | RegExp, role?: string): Step {
 }
 
 export function waitForText(text: string | RegExp): Step {
-  return (app) => app.getText(text).scrollIntoViewIfNeeded();
+  return (app) =>
+    app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
 }
 
 export function tiltVehicle(rollDeg: number, pitchDeg: number): Step {

@@ -19,11 +19,15 @@ export const test = baseTest.extend<{ app: AppDriver }>({
       },
     );
 
+    await page.addInitScript(() => {
+      localStorage['sidehill.dev.phone'] ??= JSON.stringify({
+        state: { startsParked: true },
+        version: 1,
+      });
+    });
     await page.goto(previewUrl);
-    await expect(page.getByTestId('roll-value')).toHaveText(/\d/);
-    const app = createAppDriver(page);
-    await app.tiltVehicle({ rollDeg: 0, pitchDeg: 0 });
-    await runTest(app);
+    await expect(page.getByTestId('roll-max')).toHaveText('0.0°');
+    await runTest(createAppDriver(page));
 
     expect(errors).toEqual([]);
   },
