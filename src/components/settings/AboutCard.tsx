@@ -21,7 +21,7 @@ export function AboutCard(): ReactElement {
         <Icon name="lock-closed-outline" size={sizes.iconLarge} color={colors.accent} />
         <RowLabel
           label="Your data stays on this phone"
-          hint="No account and no network. A log leaves only when you export it or back it up."
+          hint="No account and no network. Logs leave only in your own exports and backups."
         />
       </View>
       <Divider />
