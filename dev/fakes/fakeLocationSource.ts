@@ -3,6 +3,7 @@ import type {
   LocationPermission,
   LocationSource,
 } from '../../src/services/LocationSource';
+import { combineSubscriptions } from '../../src/utils/combineSubscriptions';
 import { createEmitter, type Emitter } from './createEmitter';
 
 export interface FakeLocationSource extends LocationSource {
@@ -32,14 +33,8 @@ export function createFakeLocationSource(): FakeLocationSource {
     openServicesSettings() {
       fake.servicesSettingsOpenCount += 1;
     },
-    subscribe(onFix, onError) {
-      const unsubscribeFixes = fake.fixes.subscribe(onFix);
-      const unsubscribeErrors = fake.errors.subscribe(onError);
-      return () => {
-        unsubscribeFixes();
-        unsubscribeErrors();
-      };
-    },
+    subscribe: (onFix, onError) =>
+      combineSubscriptions([fake.fixes.subscribe(onFix), fake.errors.subscribe(onError)]),
   };
   return fake;
 }

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AppServices } from '../../services/AppServices';
 import type { Unsubscribe } from '../../services/types';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import { getAxisAngleDeg, type TiltAngles, type TiltAxis } from '../tilt/tiltState';
@@ -77,14 +78,14 @@ export function startAlarmEvaluator(
     publishState(INITIAL_ALARM_STATE.levels);
   }
 
-  const unsubscribers = [
+  const unsubscribe = combineSubscriptions([
     stores.tilt.subscribe(evaluateAlarms),
     stores.settings.subscribe(evaluateAlarms),
     stores.monitoring.subscribe(evaluateAlarms),
     lifecycle.subscribe((state) => {
       if (state === 'background') resetEpisodes();
     }),
-  ];
+  ]);
 
   return {
     muteAlarm() {
@@ -93,7 +94,7 @@ export function startAlarmEvaluator(
     },
     dispose() {
       cancelDelayTimer?.();
-      for (const unsubscribe of unsubscribers) unsubscribe();
+      unsubscribe();
     },
   };
 }

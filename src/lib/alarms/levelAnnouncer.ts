@@ -1,5 +1,6 @@
 import type { AppServices } from '../../services/AppServices';
 import type { Unsubscribe } from '../../services/types';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import type { TiltAxis } from '../tilt/tiltState';
@@ -41,14 +42,15 @@ export function startLevelAnnouncer(
     }
   }
 
-  const unsubscribeMonitoring = stores.monitoring.subscribe(scheduleAnnouncement);
-  const unsubscribeAlarms = stores.alarms.subscribe(({ levels }, previous) => {
-    if (levels[axis] !== previous.levels[axis]) scheduleAnnouncement();
-  });
+  const unsubscribe = combineSubscriptions([
+    stores.monitoring.subscribe(scheduleAnnouncement),
+    stores.alarms.subscribe(({ levels }, previous) => {
+      if (levels[axis] !== previous.levels[axis]) scheduleAnnouncement();
+    }),
+  ]);
   return {
     dispose() {
-      unsubscribeMonitoring();
-      unsubscribeAlarms();
+      unsubscribe();
       cancelRecoveryTimer?.();
     },
   };

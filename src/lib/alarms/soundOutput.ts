@@ -1,5 +1,6 @@
 import type { AppServices } from '../../services/AppServices';
 import type { Unsubscribe } from '../../services/types';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { dismissNotice, showNotice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
@@ -67,25 +68,26 @@ export function startSoundOutput(
     }
   }
 
-  const unsubscribeSettings = stores.settings.subscribe(({ alarms }, previous) => {
-    if (hasSameSound(alarms, previous.alarms)) return;
-    dismissNotice(stores.notices, SOUND_NOTICE_ID);
-    if (getFallbackSoundId(alarms) !== getFallbackSoundId(previous.alarms)) loadFallbackSound();
-    loadSelectedSound();
-    updatePlayback();
-  });
-  const unsubscribeAlarms = stores.alarms.subscribe((state, previous) => {
-    updatePlayback();
-    // A failure can be transient, as during a call, so each alarm or preview gets a new attempt.
-    if (!isSoundRequired(previous)) reloadFailedSounds();
-  });
+  const unsubscribe = combineSubscriptions([
+    stores.settings.subscribe(({ alarms }, previous) => {
+      if (hasSameSound(alarms, previous.alarms)) return;
+      dismissNotice(stores.notices, SOUND_NOTICE_ID);
+      if (getFallbackSoundId(alarms) !== getFallbackSoundId(previous.alarms)) loadFallbackSound();
+      loadSelectedSound();
+      updatePlayback();
+    }),
+    stores.alarms.subscribe((state, previous) => {
+      updatePlayback();
+      // A failure can be transient, as during a call, so each alarm or preview gets a new attempt.
+      if (!isSoundRequired(previous)) reloadFailedSounds();
+    }),
+  ]);
   loadSelectedSound();
   loadFallbackSound();
 
   return {
     dispose() {
-      unsubscribeSettings();
-      unsubscribeAlarms();
+      unsubscribe();
       cancelReloadTimer?.();
       selectedSlot.unloadSound();
       fallbackSlot.unloadSound();

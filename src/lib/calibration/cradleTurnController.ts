@@ -1,5 +1,6 @@
 import type { AppServices } from '../../services/AppServices';
 import type { Unsubscribe } from '../../services/types';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { ExtremesController } from '../extremes/extremesController';
 import { dismissNotice, showNotice, type Notice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
@@ -75,17 +76,17 @@ export function startCradleTurnController(
     if (turn !== 'none') cancelConfirmation = clock.startTimeout(confirmTurn, TURN_CONFIRMATION_MS);
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     stores.tilt.subscribe(handleTiltChange),
     stores.settings.subscribe(({ calibration }, previous) => {
       if (calibration?.refGravity === previous.calibration?.refGravity) return;
       dismissNotice(stores.notices, PHONE_TURNED_NOTICE.id);
       dismissNotice(stores.notices, SCREEN_TURNED_NOTICE.id);
     }),
-  ];
+  ]);
   return {
     dispose() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       cancelConfirmation?.();
     },
   };

@@ -1,6 +1,7 @@
 import type { AppServices } from '../../services/AppServices';
 import type { VectorSample } from '../../services/MotionSource';
 import type { Vector3 } from '../../services/types';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { computeMeanVector } from '../../utils/vectors';
 import type { AppStores } from '../runtime/appStores';
 import { getReliableSpeedMps } from '../tilt/reliableSpeed';
@@ -58,17 +59,17 @@ export function startLevelMeasurement(
   }
 
   function finishMeasurement(finalResult: LevelMeasurementResult): void {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
     resolveResult(finalResult);
   }
 
   const watchdog = startStallWatchdog(clock, () => finishMeasurement({ outcome: 'noReading' }));
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     watchdog.dispose,
     motion.subscribeAccelerometer(SENSOR_INTERVAL_MS, addSample),
     lifecycle.subscribe((state) => {
       if (state === 'background') finishMeasurement({ outcome: 'noReading' });
     }),
-  ];
+  ]);
   return { result, cancel: () => finishMeasurement({ outcome: 'canceled' }) };
 }

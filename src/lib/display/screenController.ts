@@ -1,4 +1,5 @@
 import type { AppServices } from '../../services/AppServices';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import { computeScreenState, type ScreenState } from './screenState';
@@ -44,19 +45,19 @@ export function startScreenController(
     void applyField(state, 'statusBarStyle', screenControl.setStatusBarStyle);
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     ...[logging, monitoring, settings, trip].map((store) => store.subscribe(updateScreen)),
     lifecycle.subscribe((lifecycleState) => {
       // Android can recreate the window of a background app, which resets the window's flags.
       if (lifecycleState === 'active') appliedState = {};
       updateScreen();
     }),
-  ];
+  ]);
   updateScreen();
 
   return {
     dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
       // expo-navigation-bar skips a repeated value, so a restart could not hide a new window's bar.
       screenControl.setFullScreen(false);
       void Promise.allSettled([

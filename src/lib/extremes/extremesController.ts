@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AppServices } from '../../services/AppServices';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import { getRollSign } from '../tilt/tiltAngles';
@@ -29,7 +30,7 @@ export function startExtremesController(
     if (detectRest(reading, clock.getMonotonicMs())) extremesAtRest = nextExtremes;
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     stores.tilt.subscribe(({ reading }, previous) => {
       if (reading !== null && reading !== previous.reading) addReading(reading);
     }),
@@ -38,13 +39,13 @@ export function startExtremesController(
       extremesAtRest = negateRollExtremes(extremesAtRest);
       stores.extremes.setState(negateRollExtremes);
     }),
-  ];
+  ]);
   return {
     resetExtremes() {
       extremesAtRest = createEmptyExtremes(clock.getEpochMs());
       stores.extremes.setState(extremesAtRest);
     },
     discardExtremesSinceRest: () => stores.extremes.setState(extremesAtRest),
-    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+    dispose: unsubscribe,
   };
 }

@@ -1,4 +1,5 @@
 import type { AppServices } from '../../services/AppServices';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { showNotice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
@@ -44,19 +45,19 @@ export function startMonitoringController(
     if (notice !== null) showNotice(stores.notices, notice);
   }
 
-  const disposers = [
+  const unsubscribe = combineSubscriptions([
     subscribeForegroundReturn(services, handleForegroundReturn),
     services.lifecycle.subscribe(updateMonitoring),
     stores.logging.subscribe(updateMonitoring),
     stores.monitoring.subscribe(updateMonitoring),
     stores.tilt.subscribe(updateMonitoring),
     stores.trip.subscribe(updateMonitoring),
-  ];
+  ]);
   updateMonitoring();
 
   return {
     dispose() {
-      for (const dispose of disposers) dispose();
+      unsubscribe();
     },
   };
 }

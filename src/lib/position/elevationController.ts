@@ -1,5 +1,6 @@
 import type { AppServices } from '../../services/AppServices';
 import type { LocationFix } from '../../services/LocationSource';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import { computeElevation, updateBarometerAnchor, type BarometerAnchor } from './elevation';
@@ -50,11 +51,13 @@ export function startElevationController(
     pressureWatcher.setEnabled(isSelected && hasBarometer === true && isSignalStatus(status));
   }
 
-  const unsubscribeSettings = settings.subscribe(updateSubscription);
-  const unsubscribePosition = position.subscribe(({ fix }, previousState) => {
-    updateSubscription();
-    if (fix !== previousState.fix) handleFix(fix);
-  });
+  const unsubscribe = combineSubscriptions([
+    settings.subscribe(updateSubscription),
+    position.subscribe(({ fix }, previous) => {
+      updateSubscription();
+      if (fix !== previous.fix) handleFix(fix);
+    }),
+  ]);
   void services.barometer
     .checkAvailability()
     .catch(() => false)
@@ -62,8 +65,7 @@ export function startElevationController(
 
   return {
     dispose() {
-      unsubscribeSettings();
-      unsubscribePosition();
+      unsubscribe();
       pressureWatcher.dispose();
     },
   };

@@ -1,5 +1,6 @@
 import type { AppServices } from '../../services/AppServices';
 import type { Vector3 } from '../../services/types';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { dismissNotice, showNotice, type Notice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
@@ -65,16 +66,18 @@ export function startHeadingController(
     fieldWatcher.setEnabled(isSelected && position.getState().hasMagnetometer === true);
   }
 
-  const unsubscribeSettings = settings.subscribe(() => {
-    updateSubscription();
-    publishHeading();
-  });
-  const unsubscribePosition = position.subscribe(({ fix, hasMagnetometer }, previousState) => {
-    if (hasMagnetometer !== previousState.hasMagnetometer) updateSubscription();
-    if (fix === previousState.fix) return;
-    if (fix !== null) earthField = computeEarthField(fix, services.clock.getEpochMs());
-    publishHeading();
-  });
+  const unsubscribe = combineSubscriptions([
+    settings.subscribe(() => {
+      updateSubscription();
+      publishHeading();
+    }),
+    position.subscribe(({ fix, hasMagnetometer }, previous) => {
+      if (hasMagnetometer !== previous.hasMagnetometer) updateSubscription();
+      if (fix === previous.fix) return;
+      if (fix !== null) earthField = computeEarthField(fix, services.clock.getEpochMs());
+      publishHeading();
+    }),
+  ]);
   void services.magnetometer
     .checkAvailability()
     .catch(() => false)
@@ -82,8 +85,7 @@ export function startHeadingController(
 
   return {
     dispose() {
-      unsubscribeSettings();
-      unsubscribePosition();
+      unsubscribe();
       fieldWatcher.dispose();
     },
   };

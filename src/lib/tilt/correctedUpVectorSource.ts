@@ -1,5 +1,6 @@
 import type { DeviceMotionSample, MotionSource, VectorSample } from '../../services/MotionSource';
 import type { Unsubscribe } from '../../services/types';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { getActiveCalibration, getActiveMountFrame } from '../calibration/activeMount';
 import { computeMountFrame, toDeviceAxes, toVehicleFrame } from '../calibration/mountFrame';
 import { isLearningMountYaw, saveMountYaw } from '../calibration/mountYaw';
@@ -70,7 +71,7 @@ export function subscribeCorrectedUpVector(
     }
   }
 
-  const subscriptions = [
+  return combineSubscriptions([
     motion.subscribeDeviceMotion(SENSOR_INTERVAL_MS, handleDeviceMotionSample),
     motion.subscribeAccelerometer(SENSOR_INTERVAL_MS, handleAccelerometerSample),
     motion.subscribeGyroscope(SENSOR_INTERVAL_MS, (sample) =>
@@ -80,6 +81,5 @@ export function subscribeCorrectedUpVector(
       const speedMps = fix === previous.fix ? null : getReliableSpeedMps(fix);
       if (speedMps !== null) correction.addSpeed(speedMps);
     }),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

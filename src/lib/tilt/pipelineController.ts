@@ -1,4 +1,5 @@
 import type { AppServices } from '../../services/AppServices';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import type { Settings } from '../settings/settingsSchema';
@@ -36,7 +37,7 @@ export function startPipelineController(
     previousPipeline?.dispose();
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     services.lifecycle.subscribe((state) => {
       if (state === 'background' || pipeline === null) restartPipeline();
     }),
@@ -46,10 +47,10 @@ export function startPipelineController(
     stores.tilt.subscribe((tilt, previous) => {
       if (hasDeviceStateChanged(tilt, previous)) restartPipeline();
     }),
-  ];
+  ]);
   return {
     dispose() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       pipeline?.dispose();
     },
   };

@@ -20,7 +20,7 @@ export function startTiltController(
 ): TiltController {
   const extremes = startExtremesController(services, stores);
   const calibration = createCalibrationController(services, stores, extremes);
-  const controllers = [
+  const subControllers = [
     extremes,
     calibration,
     startCradleTurnController(services, stores, extremes),
@@ -31,6 +31,8 @@ export function startTiltController(
   return {
     ...calibration,
     resetExtremes: extremes.resetExtremes,
-    dispose: () => controllers.forEach((controller) => controller.dispose()),
+    dispose() {
+      for (const controller of subControllers) controller.dispose();
+    },
   };
 }

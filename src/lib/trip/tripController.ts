@@ -61,10 +61,10 @@ export function startTripController(
   // A trip stored as running was interrupted by the app closing.
   if (isRunning()) trip.setState({ state: 'paused' });
 
-  const unsubscribePosition = position.subscribe(({ fix, status }, previousState) => {
+  const unsubscribePosition = position.subscribe(({ fix, status }, previous) => {
     // Without permission the trip's controls are hidden, so the user could not pause it.
     if (isPermissionMissing(status)) pauseTrip();
-    if (isRunning() && fix !== null && fix !== previousState.fix) countFix(fix);
+    if (isRunning() && fix !== null && fix !== previous.fix) countFix(fix);
   });
 
   return {
