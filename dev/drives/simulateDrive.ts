@@ -1,7 +1,7 @@
 import { randomLcg, randomNormal } from 'd3-random';
 
 import type { Vector3 } from '../../src/services/types';
-import { toRadians } from '../../src/utils/math';
+import { interpolateNumber, toRadians } from '../../src/utils/math';
 import { addVectors, computeCrossProduct } from '../../src/utils/vectors';
 import { computeAngularVelocity, rotateVector } from '../simulator/rotations';
 import { computeInertialSample, type BodyState } from '../simulator/vehicleMotion';
@@ -41,7 +41,7 @@ export function simulateDrive(profile: DriveProfile, seed: number): Drive {
   const accelerometerBias = addNoise([0, 0, 0], ACCELEROMETER_BIAS_MPS2);
   const gyroscopeBias = addNoise([0, 0, 0], GYROSCOPE_BIAS_RAD_PER_SEC);
   const { min, max } = SPEED_LATENCY_RANGE_SEC;
-  const latencyFrameCount = Math.round((min + (max - min) * getRandom()) * SAMPLE_RATE_HZ);
+  const latencyFrameCount = Math.round(interpolateNumber(min, max, getRandom()) * SAMPLE_RATE_HZ);
 
   const frames = mapPairs(simulateAxleMotion(profile, STEP_SEC, getRandom), (previous, next) => ({
     pose: next.pose,

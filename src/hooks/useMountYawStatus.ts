@@ -1,17 +1,10 @@
-import type { PositionState } from '../lib/position/positionState';
+import { isAccessRestriction } from '../lib/position/positionStatus';
 import { isMotionCorrectionActive } from '../lib/tilt/tiltModes';
 import { useAppStore } from './useAppStore';
 import { useSettings } from './useSettings';
 
 export type MountYawStatus =
   'uncalibrated' | 'learning' | 'needsMotionCorrection' | 'needsLocation' | 'learned' | 'manual';
-
-const STATUSES_WITHOUT_SPEED: readonly PositionState['status'][] = [
-  'notAsked',
-  'denied',
-  'approximate',
-  'servicesOff',
-];
 
 /** Returns where the mount yaw came from or, while it is unknown, what learning it depends on. */
 export function useMountYawStatus(): MountYawStatus {
@@ -20,12 +13,10 @@ export function useMountYawStatus(): MountYawStatus {
   const hasMotionCorrection = useSettings(
     (settings) => availability !== null && isMotionCorrectionActive(settings, availability),
   );
-  const lacksSpeed = useAppStore('position', ({ status }) =>
-    STATUSES_WITHOUT_SPEED.includes(status),
-  );
+  const isLocationRestricted = useAppStore('position', ({ status }) => isAccessRestriction(status));
 
   if (source === undefined) return 'uncalibrated';
   if (source !== 'default') return source;
   if (!hasMotionCorrection) return 'needsMotionCorrection';
-  return lacksSpeed ? 'needsLocation' : 'learning';
+  return isLocationRestricted ? 'needsLocation' : 'learning';
 }

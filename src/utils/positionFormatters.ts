@@ -1,11 +1,15 @@
 import { formatNumber, NO_VALUE, type FormattedQuantity } from './formatters';
 import { wrapHeadingDeg } from './math';
-import { convertFromMetres, type DistanceUnit, type ElevationUnit } from './units';
+import {
+  convertFromMetres,
+  SECONDS_PER_HOUR,
+  type DistanceUnit,
+  type ElevationUnit,
+} from './units';
 
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 /** The fifth decimal of a degree is about 1 m. */
 const COORDINATE_DECIMAL_COUNT = 5;
-const SECONDS_PER_HOUR = 3600;
 const SPEED_UNITS: Record<DistanceUnit, string> = { km: 'km/h', mi: 'mph' };
 
 const UNKNOWN_QUANTITY: FormattedQuantity = { value: NO_VALUE };

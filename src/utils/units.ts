@@ -7,6 +7,8 @@ export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 export const ELEVATION_UNITS = ['m', 'ft'] as const;
 export type ElevationUnit = (typeof ELEVATION_UNITS)[number];
 
+export const SECONDS_PER_HOUR = 3600;
+
 const METRES_PER_UNIT = { cm: 0.01, in: 0.0254, ft: 0.3048, m: 1, km: 1000, mi: 1609.344 };
 export type LengthUnit = keyof typeof METRES_PER_UNIT;
 

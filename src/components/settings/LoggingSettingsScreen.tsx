@@ -6,6 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useSetting } from '../../hooks/useSettings';
 import { LOG_INTERVALS_SEC } from '../../lib/settings/settingsSchema';
 import { formatCount } from '../../utils/formatters';
+import { SECONDS_PER_HOUR } from '../../utils/units';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { NoticeBanner } from '../common/NoticeBanner';
@@ -14,7 +15,6 @@ import { RadioRow } from '../common/SettingRow';
 import { GuideButton } from '../guide/GuideButton';
 import { LoggedFieldsCard } from './LoggedFieldsCard';
 
-const SECONDS_PER_HOUR = 3600;
 const MIN_OPTION_WIDTH = 220;
 
 export function LoggingSettingsScreen(): ReactElement {

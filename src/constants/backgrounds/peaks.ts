@@ -1,3 +1,4 @@
+import { interpolateNumber } from '../../utils/math';
 import type { BackgroundLayer } from './Background';
 import { sampleNoise } from './noise';
 import { createPolygonPath, createSequence, type Point } from './shapes';
@@ -18,8 +19,8 @@ function createJaggedEdge(start: Point, end: Point, jitter: Point): Point[] {
     const taper = Math.min(1, index / 3, EDGE_SEGMENT_COUNT - index);
     const offset = taper * (0.6 * sampleNoise(seed, index) + 0.4 * (-1) ** index);
     return [
-      start[0] + (end[0] - start[0]) * progress + jitter[0] * offset,
-      start[1] + (end[1] - start[1]) * progress + jitter[1] * offset,
+      interpolateNumber(start[0], end[0], progress) + jitter[0] * offset,
+      interpolateNumber(start[1], end[1], progress) + jitter[1] * offset,
     ];
   });
 }

@@ -1,4 +1,4 @@
-import { roundToDecimals } from '../../utils/math';
+import { interpolateNumber, roundToDecimals } from '../../utils/math';
 
 /** The vehicle is level at this slope or less. */
 export const LEVEL_TOLERANCE_DEG = 0.5;
@@ -23,7 +23,7 @@ export interface LevelingReading extends VehicleSlope {
 export function smoothSlope(previous: VehicleSlope | null, measured: VehicleSlope): VehicleSlope {
   if (previous === null) return measured;
   const smoothAngle = (key: keyof VehicleSlope): number =>
-    previous[key] + SMOOTHING_FACTOR * (measured[key] - previous[key]);
+    interpolateNumber(previous[key], measured[key], SMOOTHING_FACTOR);
   return { noseUpDeg: smoothAngle('noseUpDeg'), leftDownDeg: smoothAngle('leftDownDeg') };
 }
 

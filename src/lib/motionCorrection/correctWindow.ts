@@ -1,3 +1,4 @@
+import { interpolateNumber } from '../../utils/math';
 import { createAxleMeasurements } from './axleMeasurements';
 import { applyMeasurement, type Estimate, type Measurement } from './kalmanFilter';
 import { predictWindow } from './predictWindow';
@@ -48,7 +49,7 @@ function computeCruiseSpeedMps(filter: TiltFilter): number {
   const { forwardMps } = filter.estimate.state;
   if (hasRecentSpeed(filter)) return forwardMps;
   const weight = filter.accelerometer.durationSec / CRUISE_TIME_CONSTANT_SEC;
-  return filter.cruiseSpeedMps + weight * (forwardMps - filter.cruiseSpeedMps);
+  return interpolateNumber(filter.cruiseSpeedMps, forwardMps, weight);
 }
 
 function createWindowMeasurements(filter: TiltFilter): Measurement[] {

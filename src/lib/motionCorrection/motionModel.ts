@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../services/types';
-import { STANDARD_GRAVITY_MPS2, toDegrees } from '../../utils/math';
+import { interpolateNumber, STANDARD_GRAVITY_MPS2, toDegrees } from '../../utils/math';
 import {
   addVectors,
   normalizeVector,
@@ -47,9 +47,8 @@ export function integrateAcceleration(
     scaleVector(computeAccelerationMps2(state, specificForce), durationSec),
   );
   // The estimate of a latency near 0 can be negative, which would make the lag unstable.
-  const catchUpFraction = 1 - Math.exp(-durationSec / Math.abs(state.speedLatencySec));
-  const laggedSpeedMps =
-    state.laggedSpeedMps + catchUpFraction * (forwardMps - state.laggedSpeedMps);
+  const smoothingFactor = 1 - Math.exp(-durationSec / Math.abs(state.speedLatencySec));
+  const laggedSpeedMps = interpolateNumber(state.laggedSpeedMps, forwardMps, smoothingFactor);
   return { ...state, forwardMps, leftwardMps, upwardMps, laggedSpeedMps };
 }
 

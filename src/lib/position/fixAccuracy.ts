@@ -14,3 +14,12 @@ export function isAccuracyBelow(fix: LocationFix, limitM: number): boolean {
 export function isUsableFix(fix: LocationFix): boolean {
   return fix.accuracyM === null || fix.accuracyM <= MAX_USABLE_ACCURACY_M;
 }
+
+export function isGoodFix(fix: LocationFix): boolean {
+  return isAccuracyBelow(fix, WEAK_FIX_ACCURACY_M);
+}
+
+/** Returns the speed of `fix`, or null if there is no fix or the fix is weak. */
+export function getReliableSpeedMps(fix: LocationFix | null): number | null {
+  return fix && isGoodFix(fix) ? fix.speedMps : null;
+}

@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../services/types';
-import { toDegrees, wrapHeadingDeg, wrapSignedDeg } from '../../utils/math';
+import { interpolateAngleDeg, toDegrees, wrapHeadingDeg } from '../../utils/math';
 import { computeCrossProduct, computeDotProduct } from '../../utils/vectors';
 import type { TiltState } from '../tilt/tiltState';
 import { isFieldPlausible, type EarthField } from './earthField';
@@ -68,5 +68,5 @@ function debounceInterference(compass: MagneticCompass, isDisturbed: boolean): M
 
 function smoothHeadingDeg(previousDeg: number | null, measuredDeg: number): number {
   if (previousDeg === null) return measuredDeg;
-  return wrapHeadingDeg(previousDeg + SMOOTHING_FACTOR * wrapSignedDeg(measuredDeg - previousDeg));
+  return wrapHeadingDeg(interpolateAngleDeg(previousDeg, measuredDeg, SMOOTHING_FACTOR));
 }

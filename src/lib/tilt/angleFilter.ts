@@ -1,4 +1,4 @@
-import { wrapSignedDeg } from '../../utils/math';
+import { interpolateAngleDeg, wrapSignedDeg } from '../../utils/math';
 import type { Settings } from '../settings/settingsSchema';
 import { TILT_STEP_MS } from './tiltState';
 
@@ -64,7 +64,6 @@ function filterSpike(
   return { acceptedDeg: isDropped ? state.acceptedDeg : angleDeg, consecutiveSpikeCount };
 }
 
-/** Moves `smoothedDeg` toward `angleDeg` along the shorter arc, so 179° to −179° passes 180°. */
 function smoothAngle(smoothedDeg: number, angleDeg: number, smoothingFactor: number): number {
-  return wrapSignedDeg(smoothedDeg + smoothingFactor * wrapSignedDeg(angleDeg - smoothedDeg));
+  return wrapSignedDeg(interpolateAngleDeg(smoothedDeg, angleDeg, smoothingFactor));
 }

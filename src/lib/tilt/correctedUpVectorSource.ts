@@ -5,9 +5,9 @@ import { getActiveCalibration, getActiveMountFrame } from '../calibration/active
 import { computeMountFrame, toDeviceAxes, toVehicleFrame } from '../calibration/mountFrame';
 import { isLearningMountYaw, saveMountYaw } from '../calibration/mountYaw';
 import { createMotionCorrection } from '../motionCorrection/createMotionCorrection';
+import { getReliableSpeedMps } from '../position/fixAccuracy';
 import type { AppStores } from '../runtime/appStores';
 import { computeSmoothingLagSec } from './angleFilter';
-import { getReliableSpeedMps } from './reliableSpeed';
 import { createStepCounter } from './stepCounter';
 import { SENSOR_INTERVAL_MS } from './tiltState';
 import { isValidUpSample, type UpVectorListener } from './upVectorSource';

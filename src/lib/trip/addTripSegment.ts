@@ -1,5 +1,5 @@
 import type { LocationFix } from '../../services/LocationSource';
-import { isAccuracyBelow, WEAK_FIX_ACCURACY_M } from '../position/fixAccuracy';
+import { isGoodFix, WEAK_FIX_ACCURACY_M } from '../position/fixAccuracy';
 import { computeDistanceM } from '../position/geodesy';
 import type { Trip } from './tripState';
 
@@ -19,7 +19,7 @@ export type Odometer = Pick<Trip, 'distanceM' | 'lastFix'>;
  * Returns `odometer` itself if `fix` is not counted.
  */
 export function addTripSegment(odometer: Odometer, fix: LocationFix, epochMs: number): Odometer {
-  if (!isAccuracyBelow(fix, WEAK_FIX_ACCURACY_M)) return odometer;
+  if (!isGoodFix(fix)) return odometer;
   const lastFix = { lat: fix.lat, lon: fix.lon, t: new Date(epochMs).toISOString() };
   if (odometer.lastFix === null) return { distanceM: odometer.distanceM, lastFix };
 

@@ -1,3 +1,5 @@
+import { interpolateNumber } from '../../utils/math';
+
 /** Drawing units are about a centimetre on a car. y points up, and the ground is y = 0. */
 export interface Point {
   x: number;
@@ -22,7 +24,10 @@ function countCornerSegments(radius: number): number {
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
-  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+  return {
+    x: interpolateNumber(start.x, end.x, fraction),
+    y: interpolateNumber(start.y, end.y, fraction),
+  };
 }
 
 export function offsetPoint(center: Point, distance: number, angleRad: number): Point {

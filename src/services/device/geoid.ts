@@ -1,4 +1,5 @@
 import geoidGrid from '../../../assets/geoid/egm96Grid.json';
+import { interpolateNumber } from '../../utils/math';
 
 /**
  * Returns the height of mean sea level above the WGS84 ellipsoid, by bilinear interpolation.
@@ -15,7 +16,7 @@ export function computeGeoidHeightM(latitudeDeg: number, longitudeDeg: number): 
 function interpolateAtIndex(fractionalIndex: number, getValue: (index: number) => number): number {
   const lowerValue = getValue(Math.floor(fractionalIndex));
   const upperValue = getValue(Math.ceil(fractionalIndex));
-  return lowerValue + (upperValue - lowerValue) * (fractionalIndex % 1);
+  return interpolateNumber(lowerValue, upperValue, fractionalIndex % 1);
 }
 
 function getGridHeightM(rowIndex: number, columnIndex: number): number {
