@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { Card } from '../../src/components/common/Card';
 import { SegmentedControl } from '../../src/components/common/SegmentedControl';
-import { SwitchRow } from '../../src/components/common/SettingRow';
+import { SwitchRow } from '../../src/components/common/SwitchRow';
 import { FAULTS } from '../preview/phoneState';
 import type { Preview } from '../preview/startPreview';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Card } from '../../src/components/common/Card';
-import { RadioRow } from '../../src/components/common/SettingRow';
+import { RadioRow } from '../../src/components/common/RadioRow';
 import type { Preview } from '../preview/startPreview';
 import { SCENARIOS } from '../simulator/scenarios';
 import { AngleSlider } from './AngleSlider';

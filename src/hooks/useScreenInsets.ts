@@ -1,10 +1,7 @@
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export function useIsLandscape(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width > height;
-}
+import { useIsLandscape } from './useIsLandscape';
 
 /** Returns the safe-area padding of a screen. On a tab, the tab bar covers one of the edges. */
 export function useScreenInsets(isTab: boolean): ViewStyle {

@@ -12,7 +12,7 @@ import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { InlineError } from '../common/InlineError';
 import { PillButton } from '../common/PillButton';
-import { RadioRow } from '../common/SettingRow';
+import { RadioRow } from '../common/RadioRow';
 import { CustomSoundRow } from './CustomSoundRow';
 import { SoundPreviewButton } from './SoundPreviewButton';
 

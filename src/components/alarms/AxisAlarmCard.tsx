@@ -8,7 +8,7 @@ import { ALARM_GROUPS } from '../../lib/alarms/alarmSettings';
 import { AXIS_LABELS, describeTiltDirection } from '../../lib/gauge/tiltDirection';
 import type { TiltAxis } from '../../lib/tilt/tiltState';
 import { Card } from '../common/Card';
-import { SwitchRow } from '../common/SettingRow';
+import { SwitchRow } from '../common/SwitchRow';
 import { DirectionLimits } from './DirectionLimits';
 
 interface AxisAlarmCardProps {

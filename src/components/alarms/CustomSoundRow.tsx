@@ -9,7 +9,7 @@ import { useStoredFileUri } from '../../hooks/useStoredFileUri';
 import { getCustomSoundLabel } from '../../lib/alarms/soundSelection';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
-import { RadioRow } from '../common/SettingRow';
+import { RadioRow } from '../common/RadioRow';
 
 interface CustomSoundRowProps {
   fileName: string | null;

@@ -7,7 +7,7 @@ import type { AlarmAxis, AlarmLimits } from '../../lib/alarms/alarmSettings';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
 import { InlineError } from '../common/InlineError';
-import { SwitchRow } from '../common/SettingRow';
+import { SwitchRow } from '../common/SwitchRow';
 import { LimitField } from './LimitField';
 
 const LIMIT_FIELDS = ['warningDeg', 'dangerDeg'] as const;

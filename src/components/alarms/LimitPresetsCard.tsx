@@ -7,7 +7,7 @@ import { findMatchingPreset, LIMIT_PRESETS, type LimitPreset } from '../../lib/a
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ConfirmSheet } from '../common/ConfirmSheet';
-import { RadioRow } from '../common/SettingRow';
+import { RadioRow } from '../common/RadioRow';
 
 function describePreset({ roll, pitch }: LimitPreset): string {
   return `Roll ${roll.warningDeg}° / ${roll.dangerDeg}°, pitch ${pitch.warningDeg}° / ${pitch.dangerDeg}°`;

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import type { MeasurementFailure, ProgressListener } from '../../lib/calibration/levelMeasurement';
+import { ColumnPair } from '../common/ColumnPair';
 import { PillButton } from '../common/PillButton';
+import { returnToGauge } from '../navigation/returnToGauge';
 import { CalibrationScreenContainer } from './CalibrationScreenContainer';
-import { ColumnPair } from './ColumnPair';
 import { InstructionCard } from './InstructionCard';
 import { LevelGroundDrawing } from './LevelGroundDrawing';
 import { LiveReadingCard } from './LiveReadingCard';
 import { MeasureButton } from './MeasureButton';
 import { MountAngleCard } from './MountAngleCard';
 import { ResetCalibrationButton } from './ResetCalibrationButton';
-import { returnToGauge } from './returnToGauge';
 
 const INSTRUCTIONS = [
   'Park on level ground. The engine can idle.',

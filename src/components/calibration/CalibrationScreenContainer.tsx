@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { useIsLandscape } from '../../hooks/useScreenInsets';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { ErrorPanel } from '../common/ErrorPanel';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { GuideButton } from '../guide/GuideButton';
-import { returnToGauge } from './returnToGauge';
+import { returnToGauge } from '../navigation/returnToGauge';
 
 interface CalibrationScreenContainerProps {
   title: string;

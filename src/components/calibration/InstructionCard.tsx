@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { NumberedStep } from '../guide/NumberedStep';
+import { NumberedStep } from '../common/NumberedStep';
 
 interface InstructionCardProps {
   drawing: ReactNode;

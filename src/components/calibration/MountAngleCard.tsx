@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useSettings } from '../../hooks/useSettings';
 import { Card } from '../common/Card';
+import { ColumnPair } from '../common/ColumnPair';
 import { PillButton } from '../common/PillButton';
 import { SliderRow } from '../common/SliderRow';
 import { CabDrawing } from './CabDrawing';
-import { ColumnPair } from './ColumnPair';
 import { MountAngleStatus } from './MountAngleStatus';
 
 const MAX_MANUAL_YAW_DEG = 60;

@@ -4,7 +4,7 @@ import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useSettings } from '../../hooks/useSettings';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { PillButton } from '../common/PillButton';
-import { returnToGauge } from './returnToGauge';
+import { returnToGauge } from '../navigation/returnToGauge';
 
 export function ResetCalibrationButton(): ReactElement {
   const { resetCalibration } = useAppRuntime().controllers.tilt;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useSlopeCalibration } from '../../hooks/useSlopeCalibration';
+import { ColumnPair } from '../common/ColumnPair';
 import { PillButton } from '../common/PillButton';
 import { CalibrationScreenContainer } from './CalibrationScreenContainer';
-import { ColumnPair } from './ColumnPair';
 import { InstructionCard } from './InstructionCard';
 import { MeasureButton } from './MeasureButton';
 import { SlopeDrawing } from './SlopeDrawing';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatDegrees } from '../../utils/formatters';
+import { ColumnPair } from '../common/ColumnPair';
 import { PillButton } from '../common/PillButton';
-import { ColumnPair } from './ColumnPair';
+import { returnToGauge } from '../navigation/returnToGauge';
 import { LiveReadingCard } from './LiveReadingCard';
-import { returnToGauge } from './returnToGauge';
 import { StepCard } from './StepCard';
 
 interface SlopeResultProps {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useSetting } from '../../hooks/useSettings';
 import { ORIENTATION_LOCKS, type OrientationLock } from '../../services/ScreenRotation';
 import { Card } from '../common/Card';
+import { RadioRow } from '../common/RadioRow';
 import type { RowLabelProps } from '../common/RowLabel';
-import { RadioRow } from '../common/SettingRow';
 
 const LOCK_LABELS: Record<OrientationLock, RowLabelProps> = {
   auto: { label: 'Auto', hint: 'Turns with the phone. Bumps can flip it.' },

@@ -4,8 +4,8 @@ import { useSetting } from '../../hooks/useSettings';
 import { BRIGHTNESS_RANGE } from '../../lib/display/displaySettings';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
-import { SwitchRow } from '../common/SettingRow';
 import { SliderRow } from '../common/SliderRow';
+import { SwitchRow } from '../common/SwitchRow';
 
 const BRIGHTNESS_STEP = 0.05;
 /** The slider's position under system brightness, and the value when that is switched off. */

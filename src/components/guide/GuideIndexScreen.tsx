@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 
 import { GUIDE_PAGE_IDS } from '../../constants/guide/guidePage';
-import { useIsLandscape } from '../../hooks/useScreenInsets';
-import { ColumnPair } from '../calibration/ColumnPair';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Card } from '../common/Card';
+import { ColumnPair } from '../common/ColumnPair';
 import { Divider } from '../common/Divider';
 import { RowLabel } from '../common/RowLabel';
 import { ScreenContainer } from '../common/ScreenContainer';

@@ -8,7 +8,7 @@ import Markdown, {
 
 import { colors, fonts, spacing } from '../../constants/theme';
 import { AppText, type AppTextProps } from '../common/AppText';
-import { NumberedStep } from './NumberedStep';
+import { NumberedStep } from '../common/NumberedStep';
 
 /** Steps are the main text. The paragraphs after them are notes, and are set smaller. */
 function getTextProps(parents: ASTNode[]): AppTextProps {

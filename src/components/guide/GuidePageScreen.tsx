@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { GUIDE_PAGES } from '../../constants/guide/guideCatalog';
 import { GUIDE_PAGE_IDS } from '../../constants/guide/guidePage';
-import { useIsLandscape } from '../../hooks/useScreenInsets';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Card } from '../common/Card';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';

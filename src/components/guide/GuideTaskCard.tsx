@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { GuideTask } from '../../constants/guide/guidePage';
-import { ColumnPair } from '../calibration/ColumnPair';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { ColumnPair } from '../common/ColumnPair';
 import { GUIDE_DRAWINGS } from './guideDrawings';
 import { GuideMarkdown } from './GuideMarkdown';
 

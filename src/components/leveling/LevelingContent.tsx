@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLevelingReading } from '../../hooks/useLevelingReading';
-import { useIsLandscape } from '../../hooks/useScreenInsets';
 import { useSettings } from '../../hooks/useSettings';
 import { computeWheelLiftsM, exceedsStableLift } from '../../lib/leveling/wheelLifts';
 import { Card } from '../common/Card';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TOP_VIEW_ASPECT_RATIO } from '../../constants/vehicles/topView';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { useIsLandscape } from '../../hooks/useScreenInsets';
 import type { LevelingReading } from '../../lib/leveling/levelingReading';
 import { WHEELS, type Wheel } from '../../lib/leveling/wheelLifts';
 import { VehicleTopView } from '../vehicles/VehicleTopView';

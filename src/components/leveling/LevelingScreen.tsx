@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { useIsLandscape } from '../../hooks/useScreenInsets';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useSettings } from '../../hooks/useSettings';
 import { EmptyPanel } from '../common/EmptyPanel';
 import { ErrorPanel } from '../common/ErrorPanel';

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyPanel } from '../common/EmptyPanel';
 import { ScreenContainer } from '../common/ScreenContainer';
+import { returnToGauge } from './returnToGauge';
 
 export function NotFoundScreen(): ReactElement {
   return (
@@ -11,7 +11,7 @@ export function NotFoundScreen(): ReactElement {
         icon="trail-sign-outline"
         title="This link leads nowhere"
         message="Sidehill has no screen at that address."
-        action={{ label: 'Go to the gauge', onPress: () => router.dismissTo('/') }}
+        action={{ label: 'Go to the gauge', onPress: returnToGauge }}
       />
     </ScreenContainer>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
-import { useIsLandscape } from '../../hooks/useScreenInsets';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { PressableArea } from '../common/PressableArea';

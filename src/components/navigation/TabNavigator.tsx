@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
-import { useIsLandscape } from '../../hooks/useScreenInsets';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { TabBar } from './TabBar';
 
 export function TabNavigator(): ReactElement {

@@ -10,8 +10,8 @@ import { SECONDS_PER_HOUR } from '../../utils/units';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { NoticeBanner } from '../common/NoticeBanner';
+import { RadioRow } from '../common/RadioRow';
 import { ScreenContainer } from '../common/ScreenContainer';
-import { RadioRow } from '../common/SettingRow';
 import { GuideButton } from '../guide/GuideButton';
 import { LoggedFieldsCard } from './LoggedFieldsCard';
 

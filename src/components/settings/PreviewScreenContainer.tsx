@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { useIsLandscape } from '../../hooks/useScreenInsets';
 import { clampNumber } from '../../utils/math';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { GAUGE_PREVIEW_ASPECT_RATIO, GaugePreview } from '../gauge/GaugePreview';

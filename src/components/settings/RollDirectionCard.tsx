@@ -4,7 +4,7 @@ import { useSetting } from '../../hooks/useSettings';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { SwitchRow } from '../common/SettingRow';
+import { SwitchRow } from '../common/SwitchRow';
 
 const DRIVER_SIDE_OPTIONS = [
   { value: 'left', label: 'Left' },

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ScreenContainer } from '../common/ScreenContainer';
 import { GuideButton } from '../guide/GuideButton';
-import { PositionSettingsCards } from './PositionSettingsCards';
+import { CompassSettingsCard } from './CompassSettingsCard';
+import { ElevationSettingsCard } from './ElevationSettingsCard';
 import { RollDirectionCard } from './RollDirectionCard';
 import { TiltModeCard } from './TiltModeCard';
 import { TiltResponseCard } from './TiltResponseCard';
@@ -14,7 +15,8 @@ export function SensorSettingsScreen(): ReactElement {
       <TiltModeCard />
       <TiltResponseCard />
       <RollDirectionCard />
-      <PositionSettingsCards />
+      <CompassSettingsCard />
+      <ElevationSettingsCard />
       <UnitsCard />
     </ScreenContainer>
   );

@@ -8,7 +8,8 @@ import { useSetting } from '../../hooks/useSettings';
 import { isModeAvailable } from '../../lib/tilt/tiltModes';
 import type { TiltMode } from '../../lib/tilt/tiltState';
 import { Card } from '../common/Card';
-import { RadioRow, SwitchRow } from '../common/SettingRow';
+import { RadioRow } from '../common/RadioRow';
+import { SwitchRow } from '../common/SwitchRow';
 
 export function TiltModeCard(): ReactElement {
   const isFusionActive = useAppStore('tilt', ({ activeMode }) => activeMode === 'fusion');

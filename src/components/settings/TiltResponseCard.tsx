@@ -4,8 +4,8 @@ import { useSetting } from '../../hooks/useSettings';
 import { SENSITIVITY_RANGE, SPIKE_THRESHOLD_RANGE_DEG } from '../../lib/settings/settingsSchema';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
-import { SwitchRow } from '../common/SettingRow';
 import { SliderRow } from '../common/SliderRow';
+import { SwitchRow } from '../common/SwitchRow';
 
 export function TiltResponseCard(): ReactElement {
   const [sensitivity, setSensitivity] = useSetting('sensitivity');

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 interface NumberedStepProps {
   stepNumber: number;

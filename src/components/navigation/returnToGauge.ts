@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-/** Closes the calibration screens and shows the gauge, whichever tab opened them. */
+/** Closes every screen above the tabs and shows the gauge, whichever tab was selected. */
 export function returnToGauge(): void {
   router.dismissTo('/');
 }
