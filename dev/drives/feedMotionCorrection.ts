@@ -2,7 +2,7 @@ import type { MotionCorrection } from '../../src/lib/motionCorrection/createMoti
 import type { Vector3 } from '../../src/services/types';
 import type { DriveSample } from './Drive';
 
-/** Hands one sample of each sensor straight to `correction`, without the app around it. */
+/** Passes one sample of each sensor directly to `correction`, without the app around it. */
 export function feedMotionCorrection(
   correction: MotionCorrection,
   { timeSec: timestampSec, angularVelocity, specificForce, speedMps }: DriveSample,

@@ -41,7 +41,7 @@ export function parseDriveSamples(text: string): DriveSample[] {
       speedMps,
     };
   });
-  checkSampleRate(samples);
+  assertSampleRate(samples);
   return samples;
 }
 
@@ -55,7 +55,7 @@ export function parseDriveReference(text: string): TimedAngles[] {
   });
 }
 
-function checkSampleRate([firstSample, ...laterSamples]: readonly DriveSample[]): void {
+function assertSampleRate([firstSample, ...laterSamples]: readonly DriveSample[]): void {
   const lastSample = laterSamples.at(-1);
   if (!firstSample || !lastSample) return;
   const meanIntervalSec = (lastSample.timeSec - firstSample.timeSec) / laterSamples.length;

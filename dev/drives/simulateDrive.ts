@@ -62,7 +62,7 @@ export function simulateDrive(profile: DriveProfile, seed: number): Drive {
         Math.hypot(GYROSCOPE_NOISE_RAD_PER_SEC, CRADLE_TWIST_RATIO * profile.vibrationMps2),
       ),
       speedMps: fixFrame
-        ? reportSpeedMps(fixFrame.body, timeSec, SPEED_NOISE_MPS * getNormal())
+        ? computeReportedSpeedMps(fixFrame.body, timeSec, SPEED_NOISE_MPS * getNormal())
         : null,
     };
   });
@@ -86,7 +86,11 @@ function hasFix({ gpsOutage }: DriveProfile, timeSec: number): boolean {
   return Number.isInteger(timeSec) && !isInOutage;
 }
 
-function reportSpeedMps({ velocityMps }: BodyState, timeSec: number, noiseMps: number): number {
+function computeReportedSpeedMps(
+  { velocityMps }: BodyState,
+  timeSec: number,
+  noiseMps: number,
+): number {
   const [northMps, westMps] = velocityMps;
   const errorMps = timeSec === SPEED_OUTLIER.timeSec ? SPEED_OUTLIER.errorMps : noiseMps;
   const speedMps = Math.hypot(northMps, westMps) + errorMps;

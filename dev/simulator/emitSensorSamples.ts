@@ -16,7 +16,7 @@ const FIX_INTERVAL_MS = 1000;
 const FIX_ACCURACY_M = { good: 4, weak: 45 };
 const MOUNT_MAGNET_UT = 900;
 
-export interface PhoneFrame {
+interface PhoneFrame {
   timeMs: number;
   body: BodyState;
   inertial: InertialSample;

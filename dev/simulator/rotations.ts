@@ -6,12 +6,13 @@ import { toRadians } from '../../src/utils/math';
 /** A unit quaternion. The simulator shares no rotation code with the app, so it can check it. */
 export type Rotation = readonly [x: number, y: number, z: number, w: number];
 
-const ROTATE_ABOUT = { x: quat.rotateX, y: quat.rotateY, z: quat.rotateZ };
+const ROTATE_BY_AXIS = { x: quat.rotateX, y: quat.rotateY, z: quat.rotateZ };
 
 /** Composes intrinsic rotations: each turns about an axis that the earlier ones have moved. */
 export function composeRotation(...steps: [axis: 'x' | 'y' | 'z', angleDeg: number][]): Rotation {
   const rotation: [...Rotation] = [0, 0, 0, 1];
-  for (const [axis, angleDeg] of steps) ROTATE_ABOUT[axis](rotation, rotation, toRadians(angleDeg));
+  for (const [axis, angleDeg] of steps)
+    ROTATE_BY_AXIS[axis](rotation, rotation, toRadians(angleDeg));
   return rotation;
 }
 

@@ -10,7 +10,7 @@ export type ElevationUnit = (typeof ELEVATION_UNITS)[number];
 export const SECONDS_PER_HOUR = 3600;
 
 const METRES_PER_UNIT = { cm: 0.01, in: 0.0254, ft: 0.3048, m: 1, km: 1000, mi: 1609.344 };
-export type LengthUnit = keyof typeof METRES_PER_UNIT;
+type LengthUnit = keyof typeof METRES_PER_UNIT;
 
 export function convertFromMetres(lengthM: number, unit: LengthUnit): number {
   return lengthM / METRES_PER_UNIT[unit];

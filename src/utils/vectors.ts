@@ -10,12 +10,12 @@ function createVector(writeResult: (output: [...Vector3]) => void): Vector3 {
   return output;
 }
 
-export function addVectors(a: Vector3, b: Vector3): Vector3 {
-  return createVector((output) => vec3.add(output, a, b));
+export function addVectors(first: Vector3, second: Vector3): Vector3 {
+  return createVector((output) => vec3.add(output, first, second));
 }
 
-export function subtractVectors(a: Vector3, b: Vector3): Vector3 {
-  return createVector((output) => vec3.subtract(output, a, b));
+export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
+  return createVector((output) => vec3.subtract(output, first, second));
 }
 
 export function scaleVector(vector: Vector3, factor: number): Vector3 {
@@ -27,20 +27,20 @@ export function normalizeVector(vector: Vector3): Vector3 {
   return createVector((output) => vec3.normalize(output, vector));
 }
 
-export function computeDotProduct(a: Vector3, b: Vector3): number {
-  return vec3.dot(a, b);
+export function computeDotProduct(first: Vector3, second: Vector3): number {
+  return vec3.dot(first, second);
 }
 
-export function computeCrossProduct(a: Vector3, b: Vector3): Vector3 {
-  return createVector((output) => vec3.cross(output, a, b));
+export function computeCrossProduct(first: Vector3, second: Vector3): Vector3 {
+  return createVector((output) => vec3.cross(output, first, second));
 }
 
 export function computeMeanVector(vectors: readonly Vector3[]): Vector3 {
   return scaleVector(vectors.reduce(addVectors, [0, 0, 0]), 1 / vectors.length);
 }
 
-export function computeAngleBetweenDeg(a: Vector3, b: Vector3): number {
-  return toDegrees(vec3.angle(a, b));
+export function computeAngleBetweenDeg(first: Vector3, second: Vector3): number {
+  return toDegrees(vec3.angle(first, second));
 }
 
 /** Rotates `vector` counter-clockwise, as seen from the tip of `unitAxis`. */

@@ -2,9 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 
 import { createMp3Bytes } from '../../dev/fakes/fakeAlarmPlayer';
-import { renderApp } from '../support/renderApp';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const HORN_BYTES = createMp3Bytes('horn');
 const CORRUPT_BYTES = new TextEncoder().encode('<html>Not found</html>');

@@ -4,7 +4,7 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createMountCalibration } from '../../dev/simulator/createMountCalibration';
 import { UPRIGHT_MOUNT } from '../../dev/simulator/phoneMount';
 import { renderApp } from '../support/renderApp';
-import { MEASUREMENT_TIME_MS } from '../support/tiltHarness';
+import { MEASUREMENT_TIME_MS } from '../support/startTiltHarness';
 
 const RECLINED_MOUNT = { ...UPRIGHT_MOUNT, reclineDeg: 30 };
 const CALIBRATION = createMountCalibration(RECLINED_MOUNT);

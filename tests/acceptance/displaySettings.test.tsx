@@ -4,14 +4,14 @@ import ColorPicker from 'reanimated-color-picker';
 import { createFakeScreenControl } from '../../dev/fakes/fakeScreenControl';
 import { createFakeScreenRotation } from '../../dev/fakes/fakeScreenRotation';
 import type { Settings } from '../../src/lib/settings/settingsSchema';
-import { renderApp } from '../support/renderApp';
+import { renderApp, type RenderedApp } from '../support/renderApp';
 
 function openDisplayScreen(settings?: Partial<Settings>) {
   return renderApp({ initialUrl: '/settings/display', settings });
 }
 
 /** Relaunches on the gauge. Storage is kept, and the screen is back in the system's state. */
-function restartApp({ services }: Awaited<ReturnType<typeof renderApp>>) {
+function restartApp({ services }: RenderedApp) {
   return renderApp({
     services: {
       ...services,

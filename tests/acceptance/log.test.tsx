@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { renderLog, renderRecording, type RenderedApp } from '../support/logScreens';
-import { renderApp } from '../support/renderApp';
+import { renderLog, renderRecording } from '../support/logScreens';
+import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const EMPTY_STATE_TEXT = 'No logs yet — tap record on the gauge.';
 
@@ -104,7 +104,7 @@ describe('session list', () => {
 });
 
 describe('Erase all', () => {
-  it('erases nothing if the confirmation is canceled', async () => {
+  it('erases nothing if the confirmation is cancelled', async () => {
     const app = await renderLog([{}, {}]);
 
     await app.pressControl('Erase all');
@@ -188,7 +188,7 @@ describe('Restore', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedCause);
   });
 
-  it('shows no message if the picker is canceled', async () => {
+  it('shows no message if the picker is cancelled', async () => {
     const app = await renderApp({ initialUrl: '/log' });
 
     await app.pressControl('Restore');

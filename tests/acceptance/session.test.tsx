@@ -5,13 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { TRAIL_DURATION_SEC } from '../../dev/sampleSessions/trailRun';
-import {
-  openNewestSession,
-  renderRecording,
-  renderSession,
-  type RenderedApp,
-} from '../support/logScreens';
-import { renderApp } from '../support/renderApp';
+import { openNewestSession, renderRecording, renderSession } from '../support/logScreens';
+import { renderApp, type RenderedApp } from '../support/renderApp';
 
 /** Starts at 10:42:00, reaches 27.4° of pitch at 11:00:24 and 31.2° of roll at 11:12:31. */
 const WHOLE_TRAIL = { durationSec: TRAIL_DURATION_SEC };

@@ -119,7 +119,7 @@ describe('vehicle pictures from the gallery', () => {
     expect(queryDialImage('side', 'compactWagon')).toBeOnTheScreen();
   });
 
-  it('keeps the pictures when replacing them is canceled', async () => {
+  it('keeps the pictures when replacing them is cancelled', async () => {
     const app = await renderAppWithPhotos(VEHICLE_URL);
 
     await app.pressControl('Compact wagon', 'radio');

@@ -2,9 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { addSessions } from '../../dev/sampleSessions/addSampleSessions';
 import { createTrailRun, type TrailRunOptions } from '../../dev/sampleSessions/trailRun';
-import { renderApp } from './renderApp';
-
-export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+import { renderApp, type RenderedApp } from './renderApp';
 
 /** Local time, so that the text on screen is the same in every time zone. */
 const FIRST_START_EPOCH_MS = Date.parse('2025-06-07T10:42:00');

@@ -56,3 +56,5 @@ export async function renderApp({
   await advanceTime(0);
   return { ...app, advanceTime, pressControl, getPathname };
 }
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;

@@ -5,7 +5,7 @@ import { BUILT_IN_SOUNDS } from '../../constants/alarmSounds';
 import { colors, spacing } from '../../constants/theme';
 import { useAlarmSetting } from '../../hooks/useAlarmSetting';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import { MAX_SOUND_SIZE_MB, type SoundImportResult } from '../../lib/alarms/customSound';
+import { MAX_SOUND_SIZE_MB, type SoundImportOutcome } from '../../lib/alarms/customSound';
 import { BUILT_IN_SOUND_IDS } from '../../services/AlarmPlayer';
 import { AppText } from '../common/AppText';
 import { ButtonRow } from '../common/ButtonRow';
@@ -19,7 +19,7 @@ import { SoundPreviewButton } from './SoundPreviewButton';
 const MIN_OPTION_WIDTH = 150;
 
 /** An unplayable file changes the selected sound, so it is reported by a notice instead. */
-const IMPORT_ERROR_MESSAGES: Partial<Record<SoundImportResult, string>> = {
+const IMPORT_ERROR_MESSAGES: Partial<Record<SoundImportOutcome, string>> = {
   pickFailed: 'That file could not be opened. If it is in the cloud, download it first.',
   tooLarge: `That file is over ${MAX_SOUND_SIZE_MB} MB. Pick a shorter sound.`,
   copyFailed: 'That sound could not be saved. Free some space, then try again.',
@@ -36,7 +36,7 @@ export function AlarmSoundCard(): ReactElement {
     setIsImporting(true);
     setImportError(undefined);
     void importCustomSound()
-      .then((result) => setImportError(IMPORT_ERROR_MESSAGES[result]))
+      .then((outcome) => setImportError(IMPORT_ERROR_MESSAGES[outcome]))
       .finally(() => setIsImporting(false));
   }
 

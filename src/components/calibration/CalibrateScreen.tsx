@@ -11,7 +11,7 @@ import { InstructionCard } from './InstructionCard';
 import { LevelGroundDrawing } from './LevelGroundDrawing';
 import { LiveReadingCard } from './LiveReadingCard';
 import { MeasureButton } from './MeasureButton';
-import { MountAngleCard } from './MountAngleCard';
+import { MountYawCard } from './MountYawCard';
 import { ResetCalibrationButton } from './ResetCalibrationButton';
 
 const INSTRUCTIONS = [
@@ -47,7 +47,7 @@ export function CalibrateScreen(): ReactElement {
           </>
         }
       />
-      <MountAngleCard />
+      <MountYawCard />
       <ResetCalibrationButton />
     </CalibrationScreenContainer>
   );

@@ -30,7 +30,7 @@ export function MeasureButton({ label, onMeasure }: MeasureButtonProps): ReactEl
   const [progress, setProgress] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  // Leaving the screen cancels the measurement, so that nothing is saved out of sight.
+  // Leaving the screen cancels the measurement, so that nothing is saved while it is hidden.
   useFocusEffect(useCallback(() => controllers.tilt.cancelMeasurement, [controllers]));
 
   async function runMeasurement(): Promise<void> {

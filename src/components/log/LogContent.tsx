@@ -18,7 +18,7 @@ interface LogContentProps {
   job: LogJob;
 }
 
-/** The session list. The backup panel is above or beside it, so a long list cannot bury it. */
+/** The session list. The backup panel is above or beside it, so a long list cannot hide it. */
 export function LogContent({ sessions, job }: LogContentProps): ReactElement {
   const backupActions = useBackupActions(job);
   const hasSideColumn = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;

@@ -24,7 +24,7 @@ interface GraphCardProps extends Omit<TiltGraphProps, 'size'> {
 
 export function GraphCard({ minHeight, ...graphProps }: GraphCardProps): ReactElement {
   const { moments, cursor, onSelect } = graphProps;
-  const [size, onLayout] = useMeasuredSize();
+  const [size, measureGraph] = useMeasuredSize();
   const { fontScale } = useWindowDimensions();
   const angleUnit = useSettings(({ units }) => units.angle);
   const timeText = `At ${formatTimeWithSeconds(cursor.timeMs)}`;
@@ -66,7 +66,7 @@ export function GraphCard({ minHeight, ...graphProps }: GraphCardProps): ReactEl
         aria-valuetext={[timeText, rollText, pitchText].join(', ')}
         accessibilityActions={SLIDER_ACTIONS}
         onAccessibilityAction={stepCursor}
-        onLayout={onLayout}
+        onLayout={measureGraph}
         style={[styles.graph, { minHeight }]}
       >
         {size && <TiltGraph {...graphProps} size={size} />}

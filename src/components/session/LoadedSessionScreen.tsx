@@ -19,7 +19,7 @@ interface LoadedSessionScreenProps {
 export function LoadedSessionScreen({ detail }: LoadedSessionScreenProps): ReactElement {
   const title = useSessionTitle(detail.session);
   const job = useLogJob();
-  const [size, onLayout] = useMeasuredSize();
+  const [size, measureArea] = useMeasuredSize();
   return (
     <ScreenContainer
       title={title}
@@ -32,7 +32,7 @@ export function LoadedSessionScreen({ detail }: LoadedSessionScreenProps): React
         </View>
       }
     >
-      <View testID="session-area" onLayout={onLayout} style={styles.content}>
+      <View testID="session-area" onLayout={measureArea} style={styles.content}>
         <JobStatus job={job} />
         {size && <SessionReview detail={detail} size={size} />}
       </View>

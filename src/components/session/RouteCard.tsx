@@ -30,7 +30,7 @@ export function RouteCard(props: RouteCardProps): ReactElement {
 }
 
 function RouteMap({ detail, moments, cursor }: RouteCardProps): ReactElement {
-  const [size, onLayout] = useMeasuredSize();
+  const [size, measureMap] = useMeasuredSize();
   const projection = useMemo(
     () => size && createRouteProjection(moments.filter(hasPosition), size),
     [moments, size],
@@ -42,7 +42,7 @@ function RouteMap({ detail, moments, cursor }: RouteCardProps): ReactElement {
         accessible
         role="img"
         aria-label="Route, north up, coloured by tilt"
-        onLayout={onLayout}
+        onLayout={measureMap}
         style={styles.map}
       >
         {projection && <RouteDrawing detail={detail} projection={projection} />}

@@ -25,7 +25,7 @@ export function SessionReview({ detail, size }: SessionReviewProps): ReactElemen
   const { session } = detail;
   const { query, retryQuery, requestPage } = useSamplePage(session);
   const listRef = useRef<SectionList<IndexedSample>>(null);
-  const [overviewSize, onOverviewLayout] = useMeasuredSize();
+  const [overviewSize, measureOverview] = useMeasuredSize();
   const { fontScale } = useWindowDimensions();
   const rowLayout = computeSampleRowLayout(size.width - 2 * TABLE_PADDING, fontScale);
   const page = query.status === 'loaded' && session.sampleCount > 0 ? query.data : null;
@@ -46,7 +46,7 @@ export function SessionReview({ detail, size }: SessionReviewProps): ReactElemen
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View>
-          <View onLayout={onOverviewLayout} style={styles.overview}>
+          <View onLayout={measureOverview} style={styles.overview}>
             <SessionOverview
               detail={detail}
               layout={computeReviewLayout(size)}

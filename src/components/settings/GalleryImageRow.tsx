@@ -5,13 +5,13 @@ import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useSettings } from '../../hooks/useSettings';
 import { useStoredFileUri } from '../../hooks/useStoredFileUri';
-import type { GalleryImageKey, ImportOutcome } from '../../lib/display/galleryImages';
+import type { GalleryImageKey, ImageImportOutcome } from '../../lib/display/galleryImages';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { PressableArea } from '../common/PressableArea';
 import { RowLabel } from '../common/RowLabel';
-import { ImportFailure } from './ImportFailure';
+import { ImageImportFailure } from './ImageImportFailure';
 
 const LABELS: Record<GalleryImageKey, string> = {
   backgroundUri: 'Background photo',
@@ -27,7 +27,7 @@ interface GalleryImageRowProps {
 export function GalleryImageRow({ settingKey }: GalleryImageRowProps): ReactElement {
   const { display } = useAppRuntime().controllers;
   const uri = useStoredFileUri(useSettings((settings) => settings[settingKey]));
-  const [importStatus, setImportStatus] = useState<ImportOutcome | 'busy' | null>(null);
+  const [importStatus, setImportStatus] = useState<ImageImportOutcome | 'busy' | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function importImage(): void {
@@ -68,7 +68,7 @@ export function GalleryImageRow({ settingKey }: GalleryImageRowProps): ReactElem
           />
         )}
       </View>
-      {importStatus !== null && !isBusy && <ImportFailure outcome={importStatus} />}
+      {importStatus !== null && !isBusy && <ImageImportFailure outcome={importStatus} />}
       <ConfirmSheet
         isVisible={isConfirming}
         title={`Remove ${label.toLowerCase()}?`}

@@ -15,8 +15,8 @@ const palette = {
 
 /** Returns a dune with its summit at `x`, `y`: a lit windward slope and a shaded slip face. */
 function createDuneLayers([x, y]: Point, height: number): BackgroundLayer[] {
-  const formatOffset = (dx: number, dy: number): string =>
-    formatPoint([x + dx * height, y + dy * height]);
+  const formatOffset = (offsetX: number, offsetY: number): string =>
+    formatPoint([x + offsetX * height, y + offsetY * height]);
   const leeSlope = `M${x} ${y}C${formatOffset(0.7, 0.15)} ${formatOffset(1.5, 0.8)} ${formatOffset(3.4, 1)}`;
   const windwardSlope = `C${formatOffset(-1.8, 0.8)} ${formatOffset(-0.9, 0.08)} ${x} ${y}`;
   const footAndCrest =

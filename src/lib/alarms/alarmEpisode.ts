@@ -13,7 +13,7 @@ export type AlarmEpisode =
 
 export const IDLE_EPISODE: AlarmEpisode = { phase: 'idle' };
 
-export interface EpisodeInput {
+interface EpisodeInput {
   level: AlarmLevel;
   angleDeg: number;
   isMonitoring: boolean;

@@ -32,7 +32,7 @@ export function startAlarmEvaluator(
   stores: Pick<AppStores, 'alarms' | 'monitoring' | 'settings' | 'tilt'>,
 ): AlarmEvaluator {
   let episodes = mapAxes<AlarmEpisode>(() => IDLE_EPISODE);
-  // Stays in force while the sensor is stalled: a missing reading is no evidence of recovery.
+  // Still evaluated while the sensor is stalled: a missing reading is no evidence of recovery.
   let lastReading: TiltAngles | null = null;
   let cancelDelayTimer: Unsubscribe | undefined;
 

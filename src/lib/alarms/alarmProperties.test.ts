@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fc from 'fast-assertProperty';
 
 import { startAlarmHarness, type AlarmHarness } from '../../../tests/support/startAlarmHarness';
 import { TILT_STEP_MS, type TiltAngles } from '../tilt/tiltState';
@@ -76,10 +76,10 @@ function findDueSteps(settings: GeneratedSettings, steps: Step[]) {
   });
 }
 
-function assertForAllDrives(check: (settings: GeneratedSettings, steps: Step[]) => void) {
+function assertForAllDrives(assertProperty: (settings: GeneratedSettings, steps: Step[]) => void) {
   return fc.assert(
     fc.asyncProperty(settingsArbitrary, driveArbitrary, async (settings, segments) =>
-      check(settings, runDrive(await startAlarmHarness(settings), segments)),
+      assertProperty(settings, runDrive(await startAlarmHarness(settings), segments)),
     ),
   );
 }

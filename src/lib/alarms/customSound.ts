@@ -13,7 +13,7 @@ const BYTES_PER_MB = 1_000_000;
 /** The picker offers every audio format, and iOS selects the decoder by the file's extension. */
 const AUDIO_EXTENSION_PATTERN = /\.(mp3|m4a|aac|wav|aiff?|caf|flac|ogg|opus)$/;
 
-export type SoundImportResult =
+export type SoundImportOutcome =
   'imported' | 'canceled' | 'pickFailed' | 'tooLarge' | 'copyFailed' | 'unplayable';
 
 type CustomSoundServices = Pick<
@@ -25,7 +25,7 @@ type SoundSettings = Pick<AlarmSettings, 'soundId' | 'customSoundUri' | 'customS
 
 export interface CustomSoundActions {
   /** Lets the user pick a file, copies it into app storage and selects it if it can be played. */
-  importCustomSound: () => Promise<SoundImportResult>;
+  importCustomSound: () => Promise<SoundImportOutcome>;
   removeCustomSound: () => void;
 }
 
@@ -50,7 +50,7 @@ export function createCustomSoundActions(
     uri,
     name,
     sizeBytes,
-  }: PickedDocument): Promise<SoundImportResult> {
+  }: PickedDocument): Promise<SoundImportOutcome> {
     if (sizeBytes > MAX_SOUND_SIZE_MB * BYTES_PER_MB) return 'tooLarge';
     const extension = AUDIO_EXTENSION_PATTERN.exec(name.toLowerCase())?.[0] ?? '.mp3';
     const fileName = `alarm-sound-${system.createUuid()}${extension}`;

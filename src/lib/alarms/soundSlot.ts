@@ -3,10 +3,10 @@ import type { AlarmPlayer, LoopingSound, SoundSource } from '../../services/Alar
 type SlotState =
   { status: 'empty' | 'loading' | 'failed' } | { status: 'ready'; sound: LoopingSound };
 
-export type SlotStatus = SlotState['status'];
+type SlotStatus = SlotState['status'];
 
 /** Holds at most one sound, and tracks whether it can be played. */
-export interface SoundSlot {
+interface SoundSlot {
   getStatus: () => SlotStatus;
   /** Replaces the sound. A null `source` is a missing file, which fails at once. */
   loadSound: (source: SoundSource | null) => void;

@@ -1,6 +1,6 @@
 import { PARKED_CONTROLS } from '../../../dev/simulator/simulatorControls';
 import { startHeadlessApp } from '../../../dev/simulator/startHeadlessApp';
-import { startTiltHarness } from '../../../tests/support/tiltHarness';
+import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 import { matchAngles } from '../../../tests/support/tiltMatchers';
 import { TILT_MODES } from '../tilt/tiltState';
 

@@ -1,4 +1,4 @@
-import { startTiltHarness } from '../../../tests/support/tiltHarness';
+import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 import { matchAngles } from '../../../tests/support/tiltMatchers';
 
 describe('a phone turned in its cradle', () => {

@@ -50,10 +50,10 @@ export function startCradleTurnController(
 
   function confirmTurn(): void {
     if (currentTurn === 'ambiguous') showNotice(stores.notices, SCREEN_TURNED_NOTICE);
-    else turnZero();
+    else applyTurn();
   }
 
-  function turnZero(): void {
+  function applyTurn(): void {
     const { screenOrientation } = stores.tilt.getState();
     const { calibration } = stores.settings.getState();
     if (calibration) {

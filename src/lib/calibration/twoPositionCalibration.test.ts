@@ -1,4 +1,4 @@
-import { startTiltHarness } from '../../../tests/support/tiltHarness';
+import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 
 const MOUNT = { orientation: 'landscape', reclineDeg: 35, twistDeg: 4 } as const;
 

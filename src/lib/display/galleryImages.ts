@@ -6,7 +6,7 @@ import type { Settings } from '../settings/settingsSchema';
 import { changeBackground, PHOTO_BACKGROUND_ID } from './backgroundSelection';
 
 export type GalleryImageKey = 'backgroundUri' | 'customRearUri' | 'customSideUri';
-export type ImportOutcome = 'imported' | 'canceled' | 'denied' | 'unreadable' | 'storageFull';
+export type ImageImportOutcome = 'imported' | 'canceled' | 'denied' | 'unreadable' | 'storageFull';
 
 const PHOTO_OPTIONS: Record<GalleryImageKey, PhotoOptions> = {
   backgroundUri: { maxSidePx: 2560, format: 'jpeg' },
@@ -16,7 +16,7 @@ const PHOTO_OPTIONS: Record<GalleryImageKey, PhotoOptions> = {
 
 export interface GalleryImages {
   /** Opens the gallery. Every outcome but `imported` leaves the current image as it is. */
-  importImage: (key: GalleryImageKey) => Promise<ImportOutcome>;
+  importImage: (key: GalleryImageKey) => Promise<ImageImportOutcome>;
   removeImage: (key: GalleryImageKey) => void;
 }
 
@@ -42,7 +42,7 @@ export function createGalleryImages(
     if (previousFileName !== null) fileStorage.deleteStoredFile(previousFileName);
   }
 
-  async function storeImage(key: GalleryImageKey, photo: PickedPhoto): Promise<ImportOutcome> {
+  async function storeImage(key: GalleryImageKey, photo: PickedPhoto): Promise<ImageImportOutcome> {
     // Image caches are keyed by URI, so a reused name would keep showing the previous image.
     const fileName = `image-${system.createUuid()}.${PHOTO_OPTIONS[key].format}`;
     try {

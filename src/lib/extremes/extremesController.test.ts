@@ -1,5 +1,5 @@
 import { createFakeKeyValueStorage } from '../../../dev/fakes/fakeKeyValueStorage';
-import { startTiltHarness } from '../../../tests/support/tiltHarness';
+import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 import { loadAppStores } from '../runtime/appStores';
 
 const DRIVE_EXTREMES = { maxPitch: 12, minPitch: -7, maxRoll: 18, minRoll: -4 };

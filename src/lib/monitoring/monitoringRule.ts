@@ -3,7 +3,7 @@ import type { AlarmSettings } from '../alarms/alarmSettings';
 import type { TiltAngles } from '../tilt/tiltState';
 import type { FocusedScreen } from './monitoringState';
 
-export interface MonitoringConditions {
+interface MonitoringConditions {
   focusedScreen: FocusedScreen;
   isInBackground: boolean;
   isRecording: boolean;

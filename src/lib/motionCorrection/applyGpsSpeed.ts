@@ -16,7 +16,7 @@ export function applyGpsSpeed(filter: TiltFilter, speedMps: number): TiltFilter 
   const wasMoving = Math.abs(filter.confirmedSpeed.forwardMps) > MAX_UNDETECTED_STOP_MPS;
   if (update.isOutlier && speedMps === 0 && wasMoving) return filter;
 
-  // After an outage the estimated speed is a guess, so its error must not be blamed on tilt.
+  // After an outage the estimated speed is unreliable, so its error must not be attributed to tilt.
   const endsOutage = !hasRecentSpeed(filter) && filter.speedOutlierCount === 0;
   const { estimate, isOutlier } = endsOutage
     ? applyMeasurement(addCommonError(filter.estimate, UNKNOWN_SPEED_SIGMAS), measurement)

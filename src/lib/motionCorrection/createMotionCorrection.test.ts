@@ -33,7 +33,7 @@ describe('starting', () => {
     expect(createLearningCorrection().getUp(0)).toBeNull();
   });
 
-  it('starts from the fused attitude, turned by the mount angle', () => {
+  it('starts from the fused attitude, turned by the mount yaw', () => {
     const correction = createMotionCorrection({ mountYawDeg: 90, shouldLearnMountYaw: false });
     feedMotionCorrection(correction, LEVEL_SAMPLES[0], NOSE_UP);
     expect(computeAngleBetweenDeg(correction.getUp(0), [0, 0.6, 0.8])).toBeCloseTo(0);

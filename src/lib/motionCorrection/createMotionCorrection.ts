@@ -15,8 +15,8 @@ const MAX_LEAD_SEC = 0.05;
 
 const APPLY_SAMPLE = { accelerometer: applyAccelerometerSample, gyroscope: applyGyroscopeSample };
 
-export interface MotionCorrectionOptions {
-  /** The calibration's mount angle. Learning starts from it. */
+interface MotionCorrectionOptions {
+  /** The calibration's mount yaw. Learning starts from it. */
   mountYawDeg: number;
   shouldLearnMountYaw: boolean;
 }
@@ -41,7 +41,7 @@ export interface MotionCorrection {
   getLearnedMountYawDeg: () => number | null;
 }
 
-/** Runs the tilt filter while it can be trusted, and otherwise restarts from the fused attitude. */
+/** Runs the tilt filter until it diverges, and then restarts it from the fused attitude. */
 export function createMotionCorrection(options: MotionCorrectionOptions): MotionCorrection {
   const samples: Partial<NewestSamples> = {};
   let filter: TiltFilter | null = null;

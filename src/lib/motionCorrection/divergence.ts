@@ -2,12 +2,12 @@ import type { TiltFilter } from './tiltFilter';
 
 /** Longer than a skid or a drop off a ledge, and short enough to follow a phone put back by hand. */
 const MAX_AXLE_DISAGREEMENT_SEC = 1.5;
-/** Reflected signals spoil a few fixes in a row. More than that are not the receiver's fault. */
+/** Multipath corrupts a few consecutive fixes. More rejections than this mean a wrong estimate. */
 const MAX_SPEED_OUTLIER_COUNT = 3;
 /** An estimate this far from the assumed angle has mistaken reversing for going forward. */
 const MAX_MOUNT_YAW_CHANGE_DEG = 75;
 
-/** Returns whether the filter can no longer be trusted and must start again. */
+/** Returns whether the filter has diverged and must restart. */
 export function hasDiverged(filter: TiltFilter, assumedYawDeg: number): boolean {
   const { state } = filter.estimate;
   return (

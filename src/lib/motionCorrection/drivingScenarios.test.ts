@@ -82,7 +82,7 @@ describe('faulty GPS speed', () => {
   });
 });
 
-describe('learning the mount angle', () => {
+describe('learning the mount yaw', () => {
   it.each([
     ['without GPS', replaceSpeeds(ROAD_SAMPLES, null)],
     [

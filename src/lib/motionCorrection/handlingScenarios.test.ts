@@ -13,19 +13,23 @@ import {
 } from '../../../tests/support/phoneMotion';
 import { addVectors } from '../../utils/vectors';
 
-const LIFT_SEC = 15;
-const PUT_BACK_SEC = 22;
+const LIFT_START_SEC = 15;
+const RETURN_END_SEC = 22;
 
 /** Takes 1 s to bring the phone half a metre toward the driver and turn it, and 1 s to return it. */
-function addLiftOut(vehicleMotion: Motion): Motion {
-  const getReach = (timeSec: number) =>
-    computeRamp(timeSec, LIFT_SEC, LIFT_SEC + 1) -
-    computeRamp(timeSec, PUT_BACK_SEC - 1, PUT_BACK_SEC);
+function addHandMovement(vehicleMotion: Motion): Motion {
+  const getLiftFraction = (timeSec: number) =>
+    computeRamp(timeSec, LIFT_START_SEC, LIFT_START_SEC + 1) -
+    computeRamp(timeSec, RETURN_END_SEC - 1, RETURN_END_SEC);
   return (timeSec) => {
     const { bodyToWorld, velocityMps } = vehicleMotion(timeSec);
-    const reach = getReach(timeSec);
-    const handMps = (0.3 * (reach - getReach(timeSec - 0.1))) / 0.1;
-    const handTurn = composeRotation(['z', 50 * reach], ['y', 45 * reach], ['x', 20 * reach]);
+    const liftFraction = getLiftFraction(timeSec);
+    const handMps = (0.3 * (liftFraction - getLiftFraction(timeSec - 0.1))) / 0.1;
+    const handTurn = composeRotation(
+      ['z', 50 * liftFraction],
+      ['y', 45 * liftFraction],
+      ['x', 20 * liftFraction],
+    );
     return {
       bodyToWorld: multiplyRotations(bodyToWorld, handTurn),
       velocityMps: addVectors(
@@ -53,17 +57,17 @@ describe.each([
 
   it.each([0, 3, 15])('recovers in 3 s when lifted out and put back at %d m/s', (speedMps) => {
     const samples = recordMotion(
-      addLiftOut(() => createBodyState({ rollDeg: 10, speedMps })),
+      addHandMovement(() => createBodyState({ rollDeg: 10, speedMps })),
       35,
     );
-    expect(measurePeakErrorDeg(prepareSamples(samples), PUT_BACK_SEC + 3)).toBeLessThan(1);
+    expect(measurePeakErrorDeg(prepareSamples(samples), RETURN_END_SEC + 3)).toBeLessThan(1);
   });
 });
 
 describe('a phone lifted out on a winding road', () => {
   it('learns the angle of the mount and not that of the hand', () => {
     const correction = createLearningCorrection();
-    feedSamples(correction, recordMotion(addLiftOut(driveWindingRoad), 90));
+    feedSamples(correction, recordMotion(addHandMovement(driveWindingRoad), 90));
     expect(Math.abs(correction.getLearnedMountYawDeg() ?? NaN)).toBeLessThan(2);
   });
 });

@@ -23,7 +23,7 @@ export interface Measurement {
 
 interface UpdateResult {
   estimate: Estimate;
-  /** Whether the measurement is too far off to be believed. The caller then discards `estimate`. */
+  /** Whether the measurement is an outlier. The caller then discards `estimate`. */
   isOutlier: boolean;
 }
 

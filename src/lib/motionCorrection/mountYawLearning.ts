@@ -20,7 +20,7 @@ export interface MountYaw {
   status: 'fixed' | 'learning' | 'learned';
 }
 
-/** The mount angle is a constant of the filter until it is given an uncertainty. */
+/** The mount yaw is a constant of the filter until it is given an uncertainty. */
 export function isEstimatingMountYaw(estimate: Estimate): boolean {
   return getSigma(estimate, 'mountYawDeg') > 0;
 }
@@ -52,7 +52,7 @@ export function advanceMountYawLearning(
 }
 
 /**
- * Returns the mount angle to show readings with. The assumed angle is usually right and an early
+ * Returns the mount yaw to show readings with. The assumed angle is usually right and an early
  * estimate wanders, so the estimate takes over only as it proves `assumedDeg` wrong.
  */
 export function blendMountYawDeg(estimate: Estimate, assumedDeg: number): number {

@@ -28,7 +28,7 @@ export function predictWindow(
   return predictCovariance(estimate, advanceState, getNoiseVariance);
 }
 
-/** The direction of acceleration reveals the mount angle. The direction of noise must not count. */
+/** The direction of acceleration reveals the mount yaw. The direction of noise must not count. */
 function computeManeuverForce(state: FilterState, accelerometer: SensorWindow): Vector3 {
   return isManeuvering(state, accelerometer.smoothed)
     ? computeWindowMean(accelerometer)

@@ -12,7 +12,7 @@ const INTERFERENCE_END_SAMPLE_COUNT = 30;
 
 type DeviceVectors = NonNullable<TiltState['deviceVectors']>;
 
-export interface MagneticCompass {
+interface MagneticCompass {
   /** Smoothed, and clockwise from magnetic north. Null without tilt and during interference. */
   headingDeg: number | null;
   hasInterference: boolean;
@@ -27,7 +27,7 @@ export const INITIAL_MAGNETIC_COMPASS: MagneticCompass = {
 };
 
 /** Returns the horizontal direction of the vehicle's forward axis, clockwise from magnetic north. */
-export function computeMagneticHeadingDeg(
+function computeMagneticHeadingDeg(
   fieldUt: Vector3,
   { up, vehicleForward }: DeviceVectors,
 ): number {

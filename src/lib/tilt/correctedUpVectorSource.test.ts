@@ -1,7 +1,7 @@
 import { createFakeKeyValueStorage } from '../../../dev/fakes/fakeKeyValueStorage';
 import { createFakeMotionSource } from '../../../dev/fakes/fakeMotionSource';
 import { createLocationFix, START_POSITION } from '../../../dev/simulator/environment';
-import { startTiltHarness } from '../../../tests/support/tiltHarness';
+import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 import { createMotionCorrection } from '../motionCorrection/createMotionCorrection';
 import { loadAppStores } from '../runtime/appStores';
 import { subscribeCorrectedUpVector } from './correctedUpVectorSource';

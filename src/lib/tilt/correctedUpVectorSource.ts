@@ -36,7 +36,7 @@ export function subscribeCorrectedUpVector(
     return { timestampSec, vector: toVehicleFrame(inputFrame, vector) };
   }
 
-  function areBothSensorsRunning(): boolean {
+  function areSensorsInSync(): boolean {
     return Math.abs(accelerometerTimestampSec - attitudeTimestampSec) <= MAX_SENSOR_SKEW_SEC;
   }
 
@@ -45,7 +45,7 @@ export function subscribeCorrectedUpVector(
     accelerometerTimestampSec = sample.timestampSec;
     correction.addAccelerometerSample(toInputSample(sample));
     // The estimator falls back on the fused attitude, so without it the estimate could be frozen.
-    if (areBothSensorsRunning()) reportDueSteps(sample.timestampSec);
+    if (areSensorsInSync()) reportDueSteps(sample.timestampSec);
   }
 
   function handleDeviceMotionSample({ timestampSec, attitudeUp }: DeviceMotionSample): void {
@@ -53,7 +53,7 @@ export function subscribeCorrectedUpVector(
     if (!isValidUpSample(sample)) return;
     attitudeTimestampSec = timestampSec;
     correction.addFusedUp(toInputSample(sample));
-    if (!areBothSensorsRunning()) reportDueSteps(timestampSec);
+    if (!areSensorsInSync()) reportDueSteps(timestampSec);
   }
 
   function reportDueSteps(timestampSec: number): void {

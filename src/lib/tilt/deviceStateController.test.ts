@@ -1,6 +1,6 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { PARKED_CONTROLS } from '../../../dev/simulator/simulatorControls';
-import { startTiltHarness } from '../../../tests/support/tiltHarness';
+import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 import { matchAngles } from '../../../tests/support/tiltMatchers';
 
 describe('an uncalibrated launch on a slope, with the lock applied after the first query', () => {

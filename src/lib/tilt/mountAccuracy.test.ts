@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { startTiltHarness } from '../../../tests/support/tiltHarness';
+import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 import { SCREEN_ORIENTATIONS } from '../../services/ScreenRotation';
 
 const MAX_ERROR_DEG = 0.1;

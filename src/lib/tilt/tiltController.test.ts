@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { startTiltHarness } from '../../../tests/support/tiltHarness';
+import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 import { matchAngles, matchVector } from '../../../tests/support/tiltMatchers';
 
 function countSensorListeners({ services: { motion } }) {

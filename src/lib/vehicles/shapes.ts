@@ -52,11 +52,11 @@ function createContour(vertices: readonly Vertex[], isClosed: boolean): Contour 
     const end = findTangentPoint(vertex, vertices[(index + 1) % vertices.length] ?? vertex);
     const segmentCount = countCornerSegments(vertex.cornerRadius);
     return Array.from({ length: segmentCount + 1 }, (_, step) => {
-      const t = step / segmentCount;
+      const fraction = step / segmentCount;
       return interpolatePoint(
-        interpolatePoint(start, vertex, t),
-        interpolatePoint(vertex, end, t),
-        t,
+        interpolatePoint(start, vertex, fraction),
+        interpolatePoint(vertex, end, fraction),
+        fraction,
       );
     });
   });

@@ -39,23 +39,24 @@ const LIGHT_DECAL_MAX_BRIGHTNESS = 0.68;
 
 /** Returns an outline that is darker than `body`, or lighter if `body` is faint on a dark dial. */
 function computeEdgeColor(body: Colord): Colord {
-  const { h, s, l } = body.toHsl();
+  const { h: hue, s: saturation, l: lightness } = body.toHsl();
   return body.contrast(colors.canvas) < MIN_CONTRAST
-    ? colord({ h, s: s * 0.4, l: 58 })
-    : colord({ h, s: s * 0.6, l: Math.min(l * 0.48, 32) });
+    ? colord({ h: hue, s: saturation * 0.4, l: 58 })
+    : colord({ h: hue, s: saturation * 0.6, l: Math.min(lightness * 0.48, 32) });
 }
 
 export function createVehiclePalette(bodyColor: string): Record<Paint, string> {
   const chosenColor = colord(bodyColor);
-  const { h, s, v } = chosenColor.toHsv();
-  const body = v < MIN_BODY_VALUE ? colord({ h, s, v: MIN_BODY_VALUE }) : chosenColor;
+  const { h: hue, s: saturation, v: value } = chosenColor.toHsv();
+  const body =
+    value < MIN_BODY_VALUE ? colord({ h: hue, s: saturation, v: MIN_BODY_VALUE }) : chosenColor;
   const brightness = body.brightness();
   return {
     ...FIXED_COLORS,
     ...(brightness < LIGHT_GLASS_MAX_BRIGHTNESS ? LIGHT_GLASS : DARK_GLASS),
     body: body.toHex(),
     bodyHighlight: body.lighten(0.11).toHex(),
-    bodyShade: colord({ h, s, v: body.toHsv().v * 0.82 }).toHex(),
+    bodyShade: colord({ h: hue, s: saturation, v: body.toHsv().v * 0.82 }).toHex(),
     bodyEdge: computeEdgeColor(body).toHex(),
     decal: brightness < LIGHT_DECAL_MAX_BRIGHTNESS ? FIXED_COLORS.ivory : FIXED_COLORS.steel,
   };

@@ -5,14 +5,14 @@ import { colors } from '../../../constants/theme';
 import { DrawingFrame, FRAME_HEIGHT, FRAME_WIDTH } from './DrawingFrame';
 import { DrawingLabel } from './DrawingLabel';
 import { DrawnVehicle } from './DrawnVehicle';
-import { Landscape } from './Landscape';
+import { SkyAndRidges } from './SkyAndRidges';
 
 const GROUND_Y = 76;
 
 export function BrakingDrawing(): ReactElement {
   return (
     <DrawingFrame accessibilityLabel="Braking on level ground. Gyroscope fusion stays level, while Accelerometer shows a false dip.">
-      <Landscape />
+      <SkyAndRidges />
       <Rect y={GROUND_Y} width={FRAME_WIDTH} height={FRAME_HEIGHT} fill={colors.canvas} />
       <Rect x={172} y={GROUND_Y} width={96} height={FRAME_HEIGHT} fill={colors.raised} />
       <Path d={`M0 ${GROUND_Y}H${FRAME_WIDTH}`} stroke={colors.accent} strokeWidth={1.5} />

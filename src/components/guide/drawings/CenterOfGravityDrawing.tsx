@@ -7,7 +7,7 @@ import { DRAWING_PALETTE } from '../../calibration/drawingPalette';
 import { DrawingFrame, FRAME_HEIGHT, FRAME_WIDTH } from './DrawingFrame';
 import { DrawingLabel } from './DrawingLabel';
 import { DrawnVehicle } from './DrawnVehicle';
-import { Landscape } from './Landscape';
+import { SkyAndRidges } from './SkyAndRidges';
 
 const SLOPE_DEG = 24;
 const PANEL_WIDTH = FRAME_WIDTH / 2;
@@ -17,7 +17,7 @@ const GROUND_LINE_PATH = 'M0 158.5L160 87.3';
 export function CenterOfGravityDrawing(): ReactElement {
   return (
     <DrawingFrame accessibilityLabel="Two vehicles on the same side slope. With a roof load, the weight hangs over the downhill wheel.">
-      <Landscape />
+      <SkyAndRidges />
       <SlopePanel offsetX={0} label="Load low" gravityCenterHeight={24} color={colors.accent} />
       <SlopePanel
         offsetX={PANEL_WIDTH}

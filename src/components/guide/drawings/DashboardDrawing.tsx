@@ -5,7 +5,7 @@ import { colors } from '../../../constants/theme';
 import { useSettings } from '../../../hooks/useSettings';
 import { DRAWING_PALETTE } from '../../calibration/drawingPalette';
 import { DrawingFrame } from './DrawingFrame';
-import { Landscape } from './Landscape';
+import { SkyAndRidges } from './SkyAndRidges';
 import { TiltBadge } from './TiltBadge';
 
 const LAYOUTS = {
@@ -18,7 +18,7 @@ export function DashboardDrawing(): ReactElement {
   const { steeringWheelX, phoneX } = useSettings((settings) => LAYOUTS[settings.driverSide]);
   return (
     <DrawingFrame accessibilityLabel="A phone in a short mount on the dashboard, below the driver’s view of the trail">
-      <Landscape />
+      <SkyAndRidges />
       <Path d="M96 92q52-8 56-14t16-7h8q-10 3-2 8t46 13z" fill={DRAWING_PALETTE.skyHorizon} />
       <Path d="M22 104l30-15q108-9 216 0l30 15z" fill={bodyColor} />
       <Path d="M112 87l-9 10M208 87l9 10" stroke={DRAWING_PALETTE.bodyShade} strokeWidth={2.5} />

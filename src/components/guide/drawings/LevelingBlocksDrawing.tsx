@@ -6,7 +6,7 @@ import { DRAWING_PALETTE } from '../../calibration/drawingPalette';
 import { DrawingFrame } from './DrawingFrame';
 import { DrawingLabel } from './DrawingLabel';
 import { DrawnVehicle } from './DrawnVehicle';
-import { Landscape } from './Landscape';
+import { SkyAndRidges } from './SkyAndRidges';
 
 const PINES_PATH =
   'M30 116v-10H15l10-17h-6l9-16h-4l8-17 8 17h-4l9 16h-6l10 17H34v10zM286 142v-11h-17l11-19h-6l10-18h-5l9-20 9 20h-5l10 18h-6l11 19h-17v11z';
@@ -14,7 +14,7 @@ const PINES_PATH =
 export function LevelingBlocksDrawing(): ReactElement {
   return (
     <DrawingFrame accessibilityLabel="A vehicle with a roof tent standing level on a slope, with blocks under its low wheels">
-      <Landscape />
+      <SkyAndRidges />
       <Path d={PINES_PATH} fill={DRAWING_PALETTE.ground} />
       <G fill={colors.accent} stroke={DRAWING_PALETTE.ground}>
         <Rect x={188} y={121} width={28} height={5} rx={1} />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useAppRuntime } from '../../hooks/useAppRuntime';
-import type { ImportOutcome } from '../../lib/display/galleryImages';
+import type { ImageImportOutcome } from '../../lib/display/galleryImages';
 import { InlineError } from '../common/InlineError';
 import { PillButton } from '../common/PillButton';
 
-const FAILURE_MESSAGES: Partial<Record<ImportOutcome, string>> = {
+const FAILURE_MESSAGES: Partial<Record<ImageImportOutcome, string>> = {
   denied:
     'Sidehill needs photo access to show your picture on the gauge. Allow it in your phone’s settings, then try again.',
   unreadable:
@@ -13,12 +13,12 @@ const FAILURE_MESSAGES: Partial<Record<ImportOutcome, string>> = {
   storageFull: 'There is no room to save that picture. Free some space, then try again.',
 };
 
-interface ImportFailureProps {
-  outcome: ImportOutcome;
+interface ImageImportFailureProps {
+  outcome: ImageImportOutcome;
 }
 
 /** Explains a failed gallery import. Renders nothing for any other `outcome`. */
-export function ImportFailure({ outcome }: ImportFailureProps): ReactElement | null {
+export function ImageImportFailure({ outcome }: ImageImportFailureProps): ReactElement | null {
   const { system } = useAppRuntime().services;
   const message = FAILURE_MESSAGES[outcome];
   if (message === undefined) return null;

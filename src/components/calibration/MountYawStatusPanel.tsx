@@ -39,7 +39,7 @@ const STATUS_CONTENT: Record<MountYawStatus, { icon: IconName; label: string; hi
   },
 };
 
-export function MountAngleStatus(): ReactElement {
+export function MountYawStatusPanel(): ReactElement {
   const { icon, label, hint } = STATUS_CONTENT[useMountYawStatus()];
   return (
     <View accessible style={styles.panel}>

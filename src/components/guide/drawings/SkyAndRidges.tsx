@@ -5,7 +5,7 @@ import { DRAWING_PALETTE } from '../../calibration/drawingPalette';
 import { FRAME_HEIGHT, FRAME_WIDTH } from './DrawingFrame';
 
 /** Sky and ridges that fill a DrawingFrame. */
-export function Landscape(): ReactElement {
+export function SkyAndRidges(): ReactElement {
   const skyGradientId = useId();
   return (
     <G>

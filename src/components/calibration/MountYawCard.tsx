@@ -7,7 +7,7 @@ import { ColumnPair } from '../common/ColumnPair';
 import { PillButton } from '../common/PillButton';
 import { SliderRow } from '../common/SliderRow';
 import { CabDrawing } from './CabDrawing';
-import { MountAngleStatus } from './MountAngleStatus';
+import { MountYawStatusPanel } from './MountYawStatusPanel';
 
 const MAX_MANUAL_YAW_DEG = 60;
 
@@ -16,7 +16,7 @@ function describeMountYaw(mountYawDeg: number): string {
   return `${Math.abs(mountYawDeg)}° ${mountYawDeg < 0 ? 'left' : 'right'}`;
 }
 
-export function MountAngleCard(): ReactElement {
+export function MountYawCard(): ReactElement {
   const { setMountYaw, relearnMountYaw } = useAppRuntime().controllers.tilt;
   const calibration = useSettings((settings) => settings.calibration);
   const mountYawDeg = Math.round(calibration?.mountYawDeg ?? 0);
@@ -36,7 +36,7 @@ export function MountAngleCard(): ReactElement {
               disabled={calibration === null}
               onChange={setMountYaw}
             />
-            <MountAngleStatus />
+            <MountYawStatusPanel />
             {calibration !== null && calibration.mountYawSource !== 'default' && (
               <PillButton
                 variant="outlined"
