@@ -1,4 +1,4 @@
-import fc from 'fast-assertProperty';
+import fc from 'fast-check';
 
 import { startAlarmHarness, type AlarmHarness } from '../../../tests/support/startAlarmHarness';
 import { TILT_STEP_MS, type TiltAngles } from '../tilt/tiltState';
