@@ -132,20 +132,33 @@ describe('acceptance check 7: custom alarm sound', () => {
 });
 
 describe('an alarm on the gauge', () => {
-  it('is silenced by Mute and stays red', async () => {
+  it('is silenced by Mute', async () => {
     const app = await renderApp();
     await triggerAlarm(app);
     await app.pressControl('Mute alarm');
     expect(app.services.alarmPlayer.getPlayingSources()).toEqual([]);
+  });
+
+  it('stays red after Mute', async () => {
+    const app = await renderApp();
+    await triggerAlarm(app);
+    await app.pressControl('Mute alarm');
     expect(screen.getByTestId('roll-level')).toHaveTextContent('Danger');
   });
 
-  it('shows a stalled sensor as stalled and keeps sounding', async () => {
+  it('shows a stalled sensor as stalled', async () => {
     const app = await renderApp();
     await triggerAlarm(app);
     app.simulator.controls.setState({ isMotionStalled: true });
     await app.advanceTime(3000);
     expect(screen.getAllByText('Sensor stalled')).not.toHaveLength(0);
+  });
+
+  it('keeps sounding while the sensor is stalled', async () => {
+    const app = await renderApp();
+    await triggerAlarm(app);
+    app.simulator.controls.setState({ isMotionStalled: true });
+    await app.advanceTime(3000);
     expect(app.services.alarmPlayer.getPlayingSources()).toEqual([FIRST_BUILT_IN_SOUND]);
   });
 });

@@ -109,19 +109,30 @@ describe('custom name', () => {
 });
 
 describe('screen settings', () => {
-  it('leave full screen at once and after a restart', async () => {
+  it('leave full screen at once', async () => {
     const app = await openDisplayScreen();
     expect(app.services.screenControl.isFullScreen).toBe(true);
     await app.pressControl('Full screen', 'switch');
     expect(app.services.screenControl.isFullScreen).toBe(false);
+  });
+
+  it('stay out of full screen after a restart', async () => {
+    const app = await openDisplayScreen();
+    await app.pressControl('Full screen', 'switch');
     expect((await restartApp(app)).services.screenControl.isFullScreen).toBe(false);
   });
 
-  it('set the brightness at once and after a restart', async () => {
+  it('set the brightness at once', async () => {
     const app = await openDisplayScreen();
     const lowestStepIndex = 0;
     fireEvent(screen.getByLabelText('Brightness'), 'valueChange', lowestStepIndex);
     expect(app.services.screenControl.brightness).toBe(0.1);
+  });
+
+  it('keep the brightness after a restart', async () => {
+    const app = await openDisplayScreen();
+    const lowestStepIndex = 0;
+    fireEvent(screen.getByLabelText('Brightness'), 'valueChange', lowestStepIndex);
     expect((await restartApp(app)).services.screenControl.brightness).toBe(0.1);
   });
 
@@ -131,10 +142,15 @@ describe('screen settings', () => {
     expect(app.services.screenControl.brightness).toBeNull();
   });
 
-  it('lock the orientation at once and after a restart', async () => {
+  it('lock the orientation at once', async () => {
     const app = await openDisplayScreen();
     await app.pressControl('Reverse landscape', 'radio');
     expect(app.services.screenRotation.lock).toBe('reverseLandscape');
+  });
+
+  it('keep the orientation lock after a restart', async () => {
+    const app = await openDisplayScreen();
+    await app.pressControl('Reverse landscape', 'radio');
     expect((await restartApp(app)).services.screenRotation.lock).toBe('reverseLandscape');
   });
 });

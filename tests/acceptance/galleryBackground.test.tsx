@@ -81,9 +81,13 @@ describe('the background photo', () => {
 });
 
 describe('a failed import', () => {
-  it('explains denied access and opens the system settings', async () => {
-    const app = await chooseFromGallery('denied');
+  it('explains denied access', async () => {
+    await chooseFromGallery('denied');
     expect(screen.getByRole('alert')).toHaveTextContent(/needs photo access/);
+  });
+
+  it('opens the system settings after denied access', async () => {
+    const app = await chooseFromGallery('denied');
     await app.pressControl('Open settings');
     expect(app.services.system.settingsOpenCount).toBe(1);
   });

@@ -30,9 +30,13 @@ function recordRoseRotationsDeg(durationMs: number) {
 }
 
 describe('acceptance check 11: location denied', () => {
-  it('shows tilt on the gauge, and a dash in each position field', async () => {
+  it('shows tilt on the gauge', async () => {
     await renderDrive({ permission: 'denied' }, { initialUrl: '/' });
     expect(screen.getByTestId('roll-value')).toHaveTextContent('12.0°');
+  });
+
+  it('shows a dash in each position field of the gauge', async () => {
+    await renderDrive({ permission: 'denied' }, { initialUrl: '/' });
     for (const field of ['heading', 'elevation', 'latitude', 'longitude']) {
       expect(screen.getByTestId(`gauge-${field}`)).toHaveTextContent('—');
     }
@@ -49,10 +53,15 @@ describe('acceptance check 11: location denied', () => {
     expect(screen.queryByRole('button', { name: 'Start trip' })).toBeNull();
   });
 
-  it('opens the system settings, and shows the trip after a grant there', async () => {
+  it('opens the system settings', async () => {
     const app = await renderDrive({ permission: 'denied' });
     await app.pressControl('Open settings');
     expect(app.services.system.settingsOpenCount).toBe(1);
+  });
+
+  it('shows the trip after a grant in the system settings', async () => {
+    const app = await renderDrive({ permission: 'denied' });
+    await app.pressControl('Open settings');
     app.services.location.permission = 'precise';
     await app.advanceTime(2000);
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeOnTheScreen();

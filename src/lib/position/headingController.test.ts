@@ -19,10 +19,15 @@ async function startMagneticDrive() {
 }
 
 describe('startHeadingController', () => {
-  it('reports a magnetic mount and uses GPS bearing', async () => {
+  it('uses GPS bearing in a magnetic mount', async () => {
     const drive = await startMagneticDrive();
     await drive.applyControls({ hasMagneticMount: true }, 1000);
     expect(drive.getPosition().heading).toEqual({ headingDeg: 247, source: 'gps', north: 'true' });
+  });
+
+  it('shows a notice about a magnetic mount', async () => {
+    const drive = await startMagneticDrive();
+    await drive.applyControls({ hasMagneticMount: true }, 1000);
     expect(drive.getNoticeTitles()).toEqual(['Magnet near the compass']);
   });
 

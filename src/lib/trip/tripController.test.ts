@@ -76,11 +76,17 @@ describe('startTripController', () => {
     expect(harness.getTrip().state).toBe('paused');
   });
 
-  it('resumes after a restart without the time and distance in between', async () => {
+  it('is paused after a restart', async () => {
     const { storage } = await startRunningTrip();
     const relaunch = await startPositionHarness({ storage });
     await relaunch.advanceTime(60_000);
     expect(relaunch.getTrip().state).toBe('paused');
+  });
+
+  it('resumes after a restart without the time and distance in between', async () => {
+    const { storage } = await startRunningTrip();
+    const relaunch = await startPositionHarness({ storage });
+    await relaunch.advanceTime(60_000);
 
     relaunch.tripController.startTrip();
     relaunch.emitFix({ northM: 5000 });
