@@ -6,7 +6,8 @@ import { contours } from 'd3-contour';
 
 import { CANVAS_SIZE } from '../../src/constants/backgrounds/Background';
 import { getRandomUnit } from '../../src/constants/backgrounds/noise';
-import { createSequence, formatPoint, type Point } from '../../src/constants/backgrounds/shapes';
+import { createSequence, formatPoint } from '../../src/constants/backgrounds/shapes';
+import type { PathPoint } from '../../src/utils/geometry';
 
 const OUTPUT_PATH = 'src/constants/backgrounds/contourPaths.json';
 /** d3-contour closes each line along the edge of the grid, so that edge lies outside the canvas. */
@@ -34,7 +35,7 @@ const BASE_HEIGHT = 100;
 const WAVE_COUNT = 16;
 
 /** Hills give the large forms; plane waves of decreasing wavelength add spurs and gullies. */
-function computeHeight([x, y]: Point): number {
+function computeHeight([x, y]: PathPoint): number {
   const hillHeights = HILLS.map(
     (hill) => hill.height * Math.exp(-((Math.hypot(x - hill.x, y - hill.y) / hill.radius) ** 1.6)),
   );
@@ -48,11 +49,11 @@ function computeHeight([x, y]: Point): number {
   return [...hillHeights, ...waveHeights].reduce((sum, height) => sum + height, BASE_HEIGHT);
 }
 
-function toCanvasPoint([column = 0, row = 0]: number[]): Point {
+function toCanvasPoint([column = 0, row = 0]: number[]): PathPoint {
   return [column * CELL_SIZE - GRID_MARGIN, row * CELL_SIZE - GRID_MARGIN];
 }
 
-function isNearCanvas(point: Point): boolean {
+function isNearCanvas(point: PathPoint): boolean {
   return point.every(
     (value) => Math.abs(value - CANVAS_SIZE / 2) < (CANVAS_SIZE + GRID_MARGIN) / 2,
   );
@@ -69,7 +70,7 @@ function createRingPath(ring: number[][]): string {
     if (!isNearCanvas(point)) return '';
     const previous = points.at(index - 1) ?? point;
     const next = points.at((index + 1) % points.length) ?? point;
-    const formatMidpoint = ([x, y]: Point): string =>
+    const formatMidpoint = ([x, y]: PathPoint): string =>
       formatPoint([(point[0] + x) / 2, (point[1] + y) / 2]);
     const move = index > 0 && isNearCanvas(previous) ? '' : `M${formatMidpoint(previous)}`;
     return `${move}Q${formatPoint(point)} ${formatMidpoint(next)}`;

@@ -1,7 +1,7 @@
 import { formatNumber, NO_VALUE, type FormattedQuantity } from './formatters';
 import { wrapHeadingDeg } from './math';
 import {
-  convertFromMetres,
+  convertFromMeters,
   SECONDS_PER_HOUR,
   type DistanceUnit,
   type ElevationUnit,
@@ -29,7 +29,7 @@ export function formatHeading(
 
 export function formatElevation(elevationM: number | null, unit: ElevationUnit): FormattedQuantity {
   if (elevationM === null) return UNKNOWN_QUANTITY;
-  return { value: formatNumber(convertFromMetres(elevationM, unit)), unit };
+  return { value: formatNumber(convertFromMeters(elevationM, unit)), unit };
 }
 
 export function formatLatitude(latitudeDeg: number | null): FormattedQuantity {
@@ -43,20 +43,20 @@ export function formatLongitude(longitudeDeg: number | null): FormattedQuantity 
 /** Shows two decimals below 10 km or mi, so that the number moves at a crawl. */
 export function formatDistance(distanceM: number | null, unit: DistanceUnit): FormattedQuantity {
   if (distanceM === null) return UNKNOWN_QUANTITY;
-  const distance = convertFromMetres(distanceM, unit);
+  const distance = convertFromMeters(distanceM, unit);
   return { value: formatNumber(distance, distance < 10 ? 2 : 1), unit };
 }
 
 export function formatSpeed(speedMps: number | null, unit: DistanceUnit): FormattedQuantity {
   if (speedMps === null) return UNKNOWN_QUANTITY;
-  const speed = convertFromMetres(speedMps * SECONDS_PER_HOUR, unit);
+  const speed = convertFromMeters(speedMps * SECONDS_PER_HOUR, unit);
   return { value: formatNumber(speed, speed < 10 ? 1 : 0), unit: SPEED_UNITS[unit] };
 }
 
 /** Rounds up, so that a fix never reads as more accurate than it is. */
 export function formatAccuracy(accuracyM: number | null, unit: ElevationUnit): FormattedQuantity {
   if (accuracyM === null) return UNKNOWN_QUANTITY;
-  return { value: `±${formatNumber(Math.ceil(convertFromMetres(accuracyM, unit)))}`, unit };
+  return { value: `±${formatNumber(Math.ceil(convertFromMeters(accuracyM, unit)))}`, unit };
 }
 
 function formatCoordinate(

@@ -6,7 +6,7 @@ import { useSetting } from '../../hooks/useSettings';
 import { useShortLengthUnit } from '../../hooks/useShortLengthUnit';
 import type { NumberRange } from '../../lib/settings/settingsSchema';
 import { roundToDecimals } from '../../utils/math';
-import { convertFromMetres, convertToMetres } from '../../utils/units';
+import { convertFromMeters, convertToMeters } from '../../utils/units';
 import { InlineError } from '../common/InlineError';
 import { NumberStepper } from '../common/NumberStepper';
 import { RowLabel } from '../common/RowLabel';
@@ -28,13 +28,13 @@ export function DimensionField({
   const unit = useShortLengthUnit();
   const [lengthM, setLengthM] = useSetting(settingKey);
   const [hasError, setHasError] = useState(false);
-  const min = Math.ceil(convertFromMetres(rangeM.min, unit));
-  const max = Math.floor(convertFromMetres(rangeM.max, unit));
+  const min = Math.ceil(convertFromMeters(rangeM.min, unit));
+  const max = Math.floor(convertFromMeters(rangeM.max, unit));
 
   function saveLength(length: number | null): void {
     const isValid = length !== null && length >= min && length <= max;
     setHasError(!isValid);
-    if (isValid) setLengthM(convertToMetres(length, unit));
+    if (isValid) setLengthM(convertToMeters(length, unit));
   }
 
   return (
@@ -42,7 +42,7 @@ export function DimensionField({
       <RowLabel label={label} hint={hint} />
       <NumberStepper
         accessibilityLabel={label}
-        value={roundToDecimals(convertFromMetres(lengthM, unit), 1)}
+        value={roundToDecimals(convertFromMeters(lengthM, unit), 1)}
         unitSuffix={` ${unit}`}
         min={min}
         max={max}

@@ -6,7 +6,7 @@ import { TOP_VIEW_WHEEL_POSITIONS } from '../../constants/vehicles/topView';
 import { useShortLengthUnit } from '../../hooks/useShortLengthUnit';
 import type { Wheel } from '../../lib/leveling/wheelLifts';
 import { roundToDecimals } from '../../utils/math';
-import { convertFromMetres } from '../../utils/units';
+import { convertFromMeters } from '../../utils/units';
 import { Icon } from '../common/Icon';
 import { GaugeText } from '../gauge/GaugeText';
 
@@ -35,7 +35,7 @@ export function WheelCallout({
   scale,
 }: WheelCalloutProps): ReactElement {
   const unit = useShortLengthUnit();
-  const exactLift = convertFromMetres(liftM, unit);
+  const exactLift = convertFromMeters(liftM, unit);
   const lift = roundToDecimals(exactLift, unit === 'in' && exactLift < 10 ? 1 : 0);
   const size = CALLOUT_SIZE * scale;
   const valueSize = typography.numberLarge.fontSize * scale;

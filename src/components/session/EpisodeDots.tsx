@@ -3,7 +3,7 @@ import { G } from 'react-native-svg';
 
 import { ALARM_LEVEL_STYLES } from '../../constants/alarmLevelStyles';
 import type { LogEpisode } from '../../lib/logging/logTypes';
-import type { PathPoint } from '../../lib/sessionReview/svgPaths';
+import type { PathPoint } from '../../utils/geometry';
 import { Dots } from './SvgMarks';
 
 const DRAW_ORDER = ['warning', 'danger'] as const;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../constants/theme';
-import type { PathPoint } from '../../lib/sessionReview/svgPaths';
+import type { PathPoint } from '../../utils/geometry';
 
 const MARKER_SIZE = 18;
 

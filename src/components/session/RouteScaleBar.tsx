@@ -14,11 +14,11 @@ interface RouteScaleBarProps {
 }
 
 export function RouteScaleBar({
-  projection: { metresPerPoint, size },
+  projection: { metersPerPoint, size },
 }: RouteScaleBarProps): ReactElement {
   const distanceUnit = useSettings(({ units }) => units.distance);
   const { width, label } = computeScaleBar(
-    metresPerPoint,
+    metersPerPoint,
     MAX_WIDTH_FRACTION * size.width,
     distanceUnit,
   );

@@ -5,8 +5,8 @@ import {
   createDotsPath,
   createPolylinesPath,
   getIsolatedPoints,
-  type PathPoint,
 } from '../../lib/sessionReview/svgPaths';
+import type { PathPoint } from '../../utils/geometry';
 
 const ISOLATED_POINT_RADIUS = 2;
 

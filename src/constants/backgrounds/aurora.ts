@@ -1,6 +1,7 @@
+import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE, type Background, type BackgroundLayer } from './Background';
 import { sampleNoise } from './noise';
-import { CANVAS_PATH, createPolygonPath, createSequence, type Point } from './shapes';
+import { CANVAS_PATH, createPolygonPath, createSequence } from './shapes';
 import { createStarsPath } from './sky';
 import {
   createHazyRidge,
@@ -37,7 +38,7 @@ function createCurtainLayers(arc: Ridge, height: number, fill: string): Backgrou
   }));
   return createSequence(BAND_COUNT, (bandIndex) => {
     const progress = (bandIndex + 1) / BAND_COUNT;
-    const createEdge = (scale: number): Point[] =>
+    const createEdge = (scale: number): PathPoint[] =>
       columns.map(({ x, y, rayHeight }) => [
         x,
         Math.round(y + scale * rayHeight * progress ** 1.4),

@@ -1,6 +1,7 @@
+import type { PathPoint } from '../../utils/geometry';
 import type { Background, BackgroundLayer } from './Background';
 import { getRandomUnit } from './noise';
-import { CANVAS_PATH, createSequence, type Point } from './shapes';
+import { CANVAS_PATH, createSequence } from './shapes';
 import { createSunLayers } from './sky';
 import { createHazyRidge } from './terrain';
 
@@ -50,7 +51,7 @@ function createButteLayers(butte: typeof SPIRE_BUTTE, transform: string): Backgr
   ];
 }
 
-function createCactusLayer([x, y]: Point, scale: number, stroke: string): BackgroundLayer {
+function createCactusLayer([x, y]: PathPoint, scale: number, stroke: string): BackgroundLayer {
   return {
     path: CACTUS_PATH,
     stroke,

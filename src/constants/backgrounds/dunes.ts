@@ -1,5 +1,6 @@
+import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE, type Background, type BackgroundLayer } from './Background';
-import { CANVAS_PATH, formatPoint, type Point } from './shapes';
+import { CANVAS_PATH, formatPoint } from './shapes';
 import { createMoonLayer, createStarsPath } from './sky';
 
 const palette = {
@@ -14,7 +15,7 @@ const palette = {
 };
 
 /** Returns a dune with its summit at `x`, `y`: a lit windward slope and a shaded slip face. */
-function createDuneLayers([x, y]: Point, height: number): BackgroundLayer[] {
+function createDuneLayers([x, y]: PathPoint, height: number): BackgroundLayer[] {
   const formatOffset = (offsetX: number, offsetY: number): string =>
     formatPoint([x + offsetX * height, y + offsetY * height]);
   const leeSlope = `M${x} ${y}C${formatOffset(0.7, 0.15)} ${formatOffset(1.5, 0.8)} ${formatOffset(3.4, 1)}`;

@@ -1,7 +1,8 @@
+import type { PathPoint } from '../../utils/geometry';
 import { interpolateNumber } from '../../utils/math';
 import type { BackgroundLayer } from './Background';
 import { sampleNoise } from './noise';
-import { createPolygonPath, createSequence, type Point } from './shapes';
+import { createPolygonPath, createSequence } from './shapes';
 
 const EDGE_SEGMENT_COUNT = 12;
 /** The snow cap covers this many segments of each edge, counted from the summit. */
@@ -12,7 +13,7 @@ const BASE_SPREAD = 1.15;
 export type PeakFills = Record<'rock' | 'snow' | 'shadow', BackgroundLayer['fill']>;
 
 /** Returns points from `start` to `end`. Those in between are displaced by up to `jitter`. */
-function createJaggedEdge(start: Point, end: Point, jitter: Point): Point[] {
+function createJaggedEdge(start: PathPoint, end: PathPoint, jitter: PathPoint): PathPoint[] {
   const seed = start[0] + end[0];
   return createSequence(EDGE_SEGMENT_COUNT + 1, (index) => {
     const progress = index / EDGE_SEGMENT_COUNT;
@@ -27,13 +28,13 @@ function createJaggedEdge(start: Point, end: Point, jitter: Point): Point[] {
 
 /** Returns a snow-capped mountain that is lit from the left. */
 export function createPeakLayers(
-  summit: Point,
+  summit: PathPoint,
   baseY: number,
   fills: PeakFills,
 ): BackgroundLayer[] {
   const [x, y] = summit;
   const height = baseY - y;
-  const createEdge = (spread: number, jitter: number): Point[] =>
+  const createEdge = (spread: number, jitter: number): PathPoint[] =>
     createJaggedEdge(summit, [x + spread * height, baseY], [jitter * height, 0]);
   const leftEdge = createEdge(-BASE_SPREAD, 0.045);
   const rightEdge = createEdge(BASE_SPREAD, 0.045);
@@ -53,6 +54,6 @@ export function createPeakLayers(
 }
 
 /** Returns the area between two edges that both start at the summit. */
-function createFacePath(leftEdge: Point[], rightEdge: Point[]): string {
+function createFacePath(leftEdge: PathPoint[], rightEdge: PathPoint[]): string {
   return createPolygonPath([...leftEdge, ...[...rightEdge].reverse()]);
 }

@@ -1,6 +1,7 @@
+import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE, type Background } from './Background';
 import { sampleNoise } from './noise';
-import { CANVAS_PATH, createLinePath, createSequence, type Point } from './shapes';
+import { CANVAS_PATH, createLinePath, createSequence } from './shapes';
 import { createSunLayers } from './sky';
 import { createHazyRidge } from './terrain';
 
@@ -20,7 +21,7 @@ const RANGE = { amplitude: 26, wavelength: 130, roughness: 0.42 };
 const ROW_COUNT = 14;
 
 /** Projects a vertex of the honeycomb of cracks. Row 0 is nearest, and column 0 is straight ahead. */
-function projectVertex(row: number, column: number): Point {
+function projectVertex(row: number, column: number): PathPoint {
   const zigzag = (row + column) % 2 === 0 ? 0.17 : -0.17;
   const distance = 2.2 + row + zigzag + 0.12 * sampleNoise(row, column);
   const offset = column + 0.3 * sampleNoise(row + ROW_COUNT, column);

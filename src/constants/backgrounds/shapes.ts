@@ -1,6 +1,5 @@
+import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE } from './Background';
-
-export type Point = [x: number, y: number];
 
 export const CANVAS_PATH = `M0 0H${CANVAS_SIZE}V${CANVAS_SIZE}H0Z`;
 
@@ -9,19 +8,19 @@ export function createSequence<Item>(length: number, createItem: (index: number)
 }
 
 /** Formats `point` for path data, to one decimal. */
-export function formatPoint(point: Point): string {
+export function formatPoint(point: PathPoint): string {
   return `${Math.round(point[0] * 10) / 10} ${Math.round(point[1] * 10) / 10}`;
 }
 
-export function createLinePath(points: Point[]): string {
+export function createLinePath(points: PathPoint[]): string {
   return `M${points.map(formatPoint).join('L')}`;
 }
 
-export function createPolygonPath(points: Point[]): string {
+export function createPolygonPath(points: PathPoint[]): string {
   return `${createLinePath(points)}Z`;
 }
 
-export function createCirclePath([x, y]: Point, radius: number): string {
+export function createCirclePath([x, y]: PathPoint, radius: number): string {
   const halfArc = `a${radius} ${radius} 0 1 0`;
   return `M${x - radius} ${y}${halfArc} ${2 * radius} 0${halfArc} ${-2 * radius} 0Z`;
 }

@@ -1,6 +1,7 @@
+import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE, type BackgroundLayer } from './Background';
 import { getRandomUnit } from './noise';
-import { createCirclePath, createSequence, type Point } from './shapes';
+import { createCirclePath, createSequence } from './shapes';
 
 const HALO_RADIUS_SCALES = [3.4, 2.4, 1.6];
 
@@ -13,7 +14,11 @@ export function createStarsPath(starCount: number, maxY: number): string {
   }).join('');
 }
 
-export function createSunLayers(center: Point, radius: number, fill: string): BackgroundLayer[] {
+export function createSunLayers(
+  center: PathPoint,
+  radius: number,
+  fill: string,
+): BackgroundLayer[] {
   return [
     ...HALO_RADIUS_SCALES.map((scale) => ({
       path: createCirclePath(center, Math.round(radius * scale)),
@@ -24,6 +29,6 @@ export function createSunLayers(center: Point, radius: number, fill: string): Ba
   ];
 }
 
-export function createMoonLayer([x, y]: Point, fill: string): BackgroundLayer {
+export function createMoonLayer([x, y]: PathPoint, fill: string): BackgroundLayer {
   return { path: `M${x} ${y}a28 28 0 1 0 31 37a26 26 0 0 1 -31 -37Z`, fill };
 }

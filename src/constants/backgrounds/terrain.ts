@@ -1,6 +1,7 @@
+import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE, type BackgroundLayer } from './Background';
 import { getRandomUnit, sampleNoise } from './noise';
-import { createPolygonPath, createSequence, type Point } from './shapes';
+import { createPolygonPath, createSequence } from './shapes';
 
 const SKYLINE_STEP = 8;
 const NOISE_OCTAVE_COUNT = 4;
@@ -28,7 +29,7 @@ export function getSkylineY(
   return y + amplitude * offset;
 }
 
-export function createSkylinePoints(ridge: Ridge): Point[] {
+export function createSkylinePoints(ridge: Ridge): PathPoint[] {
   return createSequence(CANVAS_SIZE / SKYLINE_STEP + 1, (index) => {
     const x = index * SKYLINE_STEP;
     return [x, getSkylineY(ridge, x)];
@@ -60,10 +61,10 @@ export function createHazyRidge(
 }
 
 /** `x` and `y` are the foot of the tree. The outline is clockwise, so it merges with a ridge path. */
-export function createPinePath([x, y]: Point, height: number): string {
+export function createPinePath([x, y]: PathPoint, height: number): string {
   const tierCount = Math.round(2 + height / 32);
-  function createSidePoints(direction: number): Point[] {
-    return createSequence(tierCount, (tier): Point[] => {
+  function createSidePoints(direction: number): PathPoint[] {
+    return createSequence(tierCount, (tier): PathPoint[] => {
       const depth = (tier + 1) / tierCount;
       const variation = getRandomUnit(x + direction, tier);
       const reach = direction * height * (0.03 + depth * (0.16 + 0.05 * variation));

@@ -1,3 +1,4 @@
+import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE, type Background, type BackgroundLayer } from './Background';
 import { getRandomUnit } from './noise';
 import {
@@ -6,7 +7,6 @@ import {
   createLinePath,
   createPolygonPath,
   createSequence,
-  type Point,
 } from './shapes';
 
 const palette = {
@@ -18,14 +18,14 @@ const palette = {
 };
 
 /** Both tracks are arcs about this point, which is outside the canvas. */
-const TURN_CENTER: Point = [1880, 1100];
+const TURN_CENTER: PathPoint = [1880, 1100];
 const TRACK_RADII = [1370, 1640];
 const TRACK_LENGTH = 1500;
 const TRACK_WIDTH = 176;
 const LUG_PITCH = 60;
 
 /** The lugs of half a tread, as [distance from the centre line, distance along the track]. */
-const CENTER_LUG: Point[] = [
+const CENTER_LUG: PathPoint[] = [
   [-8, 6],
   [14, -6],
   [36, 8],
@@ -33,7 +33,7 @@ const CENTER_LUG: Point[] = [
   [16, 28],
   [2, 32],
 ];
-const SHOULDER_LUG: Point[] = [
+const SHOULDER_LUG: PathPoint[] = [
   [46, 14],
   [62, 24],
   [80, 24],
@@ -42,7 +42,7 @@ const SHOULDER_LUG: Point[] = [
   [42, 46],
 ];
 
-function toCanvasPoint(radius: number, [across, along]: Point): Point {
+function toCanvasPoint(radius: number, [across, along]: PathPoint): PathPoint {
   const angleRad = along / radius;
   return [
     TURN_CENTER[0] - (radius + across) * Math.cos(angleRad),
@@ -53,7 +53,7 @@ function toCanvasPoint(radius: number, [across, along]: Point): Point {
 /** Each half row mirrors the previous one, half a pitch further along the track. */
 function createTreadPath(radius: number): string {
   return createSequence((2 * TRACK_LENGTH) / LUG_PITCH, (rowIndex) => {
-    const toRowPoint = ([across, along]: Point): Point =>
+    const toRowPoint = ([across, along]: PathPoint): PathPoint =>
       toCanvasPoint(radius, [across * (-1) ** rowIndex, along + (rowIndex * LUG_PITCH) / 2]);
     return [CENTER_LUG, SHOULDER_LUG].map((lug) => createPolygonPath(lug.map(toRowPoint))).join('');
   }).join('');

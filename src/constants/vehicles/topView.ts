@@ -4,9 +4,9 @@ import {
   createRect,
   createSymmetricPolygon,
   repeatShape,
-  type Point,
 } from '../../lib/vehicles/shapes';
 import type { VehicleDrawing } from '../../lib/vehicles/vehicleTypes';
+import type { Point } from '../../utils/geometry';
 import { drawFill, drawGlass, drawPanel, drawStroke } from './parts/bodywork';
 import { drawMirrors } from './parts/gear';
 import { drawTirePair } from './parts/treads';

@@ -1,10 +1,10 @@
 import { scaleLinear, scaleTime, type ScaleLinear, type ScaleTime } from 'd3-scale';
 
+import type { PathPoint } from '../../utils/geometry';
 import type { Size } from '../gauge/tiltCardLayout';
 import type { LogSession } from '../logging/logTypes';
 import { getAxisAngleDeg, type TiltAxis } from '../tilt/tiltState';
 import { computeSteepestAngleDeg, snapToMoment, type Moment } from './moments';
-import type { PathPoint } from './svgPaths';
 
 /** The left and bottom margins hold the axis labels. */
 const MARGINS = { left: 40, top: 10, right: 8, bottom: 26 };

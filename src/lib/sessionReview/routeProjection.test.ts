@@ -29,10 +29,10 @@ describe('createRouteProjection', () => {
       end: { lat: -16.8, lon: 179.99 },
     },
   ])('keeps distances true to scale $name', ({ start, end }) => {
-    const { projectPosition, metresPerPoint } = createRouteProjection([start, end], SIZE);
+    const { projectPosition, metersPerPoint } = createRouteProjection([start, end], SIZE);
     const [startX, startY] = projectPosition(start);
     const [endX, endY] = projectPosition(end);
-    const drawnDistanceM = Math.hypot(endX - startX, endY - startY) * metresPerPoint;
+    const drawnDistanceM = Math.hypot(endX - startX, endY - startY) * metersPerPoint;
 
     expect(drawnDistanceM / computeDistanceM(start, end)).toBeCloseTo(1);
   });
@@ -49,7 +49,7 @@ describe('createRouteProjection', () => {
       { lat: 38.50001, lon: -109.5 },
     ];
 
-    expect(createRouteProjection(positions, SIZE).metresPerPoint).toBe(0.5);
+    expect(createRouteProjection(positions, SIZE).metersPerPoint).toBe(0.5);
   });
 
   it('keeps every position inside size', () => {

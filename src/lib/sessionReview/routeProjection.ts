@@ -1,9 +1,9 @@
+import type { PathPoint } from '../../utils/geometry';
 import { toRadians, wrapSignedDeg } from '../../utils/math';
 import type { Size } from '../gauge/tiltCardLayout';
 import type { Coordinates } from '../position/geodesy';
-import type { PathPoint } from './svgPaths';
 
-const METRES_PER_LATITUDE_DEG = 111_195;
+const METERS_PER_LATITUDE_DEG = 111_195;
 /** Keeps the GPS noise of a parked vehicle from being magnified into a route. */
 const MIN_SPAN_M = 50;
 /** Room for the marker at the edges of the route. */
@@ -11,7 +11,7 @@ const PADDING = 12;
 
 export interface RouteProjection {
   projectPosition: (position: Coordinates) => PathPoint;
-  metresPerPoint: number;
+  metersPerPoint: number;
   size: Size;
 }
 
@@ -33,19 +33,19 @@ export function createRouteProjection(
 
   const latExtent = computeExtent(positions.map(({ lat }) => lat));
   const lonExtent = computeExtent(positions.map(computeRelativeLon));
-  const metresPerLongitudeDeg = METRES_PER_LATITUDE_DEG * Math.cos(toRadians(latExtent.center));
-  const metresPerPoint = Math.max(
-    Math.max(MIN_SPAN_M, lonExtent.span * metresPerLongitudeDeg) / (width - 2 * PADDING),
-    Math.max(MIN_SPAN_M, latExtent.span * METRES_PER_LATITUDE_DEG) / (height - 2 * PADDING),
+  const metersPerLongitudeDeg = METERS_PER_LATITUDE_DEG * Math.cos(toRadians(latExtent.center));
+  const metersPerPoint = Math.max(
+    Math.max(MIN_SPAN_M, lonExtent.span * metersPerLongitudeDeg) / (width - 2 * PADDING),
+    Math.max(MIN_SPAN_M, latExtent.span * METERS_PER_LATITUDE_DEG) / (height - 2 * PADDING),
   );
 
   return {
     size,
-    metresPerPoint,
+    metersPerPoint,
     projectPosition(position) {
-      const eastM = (computeRelativeLon(position) - lonExtent.center) * metresPerLongitudeDeg;
-      const northM = (position.lat - latExtent.center) * METRES_PER_LATITUDE_DEG;
-      return [width / 2 + eastM / metresPerPoint, height / 2 - northM / metresPerPoint];
+      const eastM = (computeRelativeLon(position) - lonExtent.center) * metersPerLongitudeDeg;
+      const northM = (position.lat - latExtent.center) * METERS_PER_LATITUDE_DEG;
+      return [width / 2 + eastM / metersPerPoint, height / 2 - northM / metersPerPoint];
     },
   };
 }

@@ -5,14 +5,14 @@ import { computeScaleBar } from './scaleBar';
 
 describe('computeScaleBar', () => {
   it.each([
-    { metresPerPoint: 1, unit: 'km', label: '50 m', width: 50 },
-    { metresPerPoint: 25, unit: 'km', label: '1 km', width: 40 },
-    { metresPerPoint: 10, unit: 'mi', label: '1,000 ft', width: 30.48 },
-    { metresPerPoint: 100, unit: 'mi', label: '2 mi', width: 32.19 },
+    { metersPerPoint: 1, unit: 'km', label: '50 m', width: 50 },
+    { metersPerPoint: 25, unit: 'km', label: '1 km', width: 40 },
+    { metersPerPoint: 10, unit: 'mi', label: '1,000 ft', width: 30.48 },
+    { metersPerPoint: 100, unit: 'mi', label: '2 mi', width: 32.19 },
   ] as const)(
-    'is $label at $metresPerPoint m per point',
-    ({ metresPerPoint, unit, label, width }) => {
-      expect(computeScaleBar(metresPerPoint, 60, unit)).toEqual({
+    'is $label at $metersPerPoint m per point',
+    ({ metersPerPoint, unit, label, width }) => {
+      expect(computeScaleBar(metersPerPoint, 60, unit)).toEqual({
         label,
         width: expect.closeTo(width),
       });
@@ -22,8 +22,8 @@ describe('computeScaleBar', () => {
   it('fills between 40% and all of maxWidth at every scale', () => {
     const scales = fc.double({ min: 0.05, max: 100_000, noNaN: true });
     fc.assert(
-      fc.property(scales, fc.constantFrom(...DISTANCE_UNITS), (metresPerPoint, unit) => {
-        const { width } = computeScaleBar(metresPerPoint, 60, unit);
+      fc.property(scales, fc.constantFrom(...DISTANCE_UNITS), (metersPerPoint, unit) => {
+        const { width } = computeScaleBar(metersPerPoint, 60, unit);
 
         expect(width).toBeGreaterThan(23.99);
         expect(width).toBeLessThan(60.01);

@@ -1,5 +1,5 @@
 import { formatNumber } from '../../utils/formatters';
-import { convertFromMetres, convertToMetres, type DistanceUnit } from '../../utils/units';
+import { convertFromMeters, convertToMeters, type DistanceUnit } from '../../utils/units';
 
 const SHORT_DISTANCE_UNITS = { km: 'm', mi: 'ft' } as const;
 
@@ -17,18 +17,18 @@ function floorToRoundNumber(value: number): number {
 
 /** Returns the longest bar of a round distance that fits into `maxWidth` points. */
 export function computeScaleBar(
-  metresPerPoint: number,
+  metersPerPoint: number,
   maxWidth: number,
   distanceUnit: DistanceUnit,
 ): ScaleBar {
-  const maxLengthM = maxWidth * metresPerPoint;
+  const maxLengthM = maxWidth * metersPerPoint;
   const unit =
-    maxLengthM >= convertToMetres(1, distanceUnit)
+    maxLengthM >= convertToMeters(1, distanceUnit)
       ? distanceUnit
       : SHORT_DISTANCE_UNITS[distanceUnit];
-  const length = floorToRoundNumber(convertFromMetres(maxLengthM, unit));
+  const length = floorToRoundNumber(convertFromMeters(maxLengthM, unit));
   return {
-    width: convertToMetres(length, unit) / metresPerPoint,
+    width: convertToMeters(length, unit) / metersPerPoint,
     label: `${formatNumber(length)} ${unit}`,
   };
 }

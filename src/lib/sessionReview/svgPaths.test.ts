@@ -1,4 +1,5 @@
-import { createDotsPath, createPolylinesPath, getIsolatedPoints, type PathPoint } from './svgPaths';
+import type { PathPoint } from '../../utils/geometry';
+import { createDotsPath, createPolylinesPath, getIsolatedPoints } from './svgPaths';
 
 const POLYLINES: PathPoint[][] = [
   [

@@ -1,8 +1,8 @@
 import { line } from 'd3-shape';
 
-const COORDINATE_DECIMAL_COUNT = 1;
+import type { PathPoint } from '../../utils/geometry';
 
-export type PathPoint = [x: number, y: number];
+const COORDINATE_DECIMAL_COUNT = 1;
 
 /** Returns one open subpath per polyline. A polyline of one point has no length and is omitted. */
 export function createPolylinesPath(polylines: readonly PathPoint[][]): string {

@@ -1,4 +1,5 @@
-import { interpolatePoint, type Point, type Shape } from './shapes';
+import type { Point } from '../../utils/geometry';
+import { interpolatePoint, type Shape } from './shapes';
 
 /** The area between two parallel lines, which cross x = 0 at `bottom` and `top`. */
 interface Band {

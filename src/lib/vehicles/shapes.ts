@@ -1,10 +1,7 @@
+import type { Point } from '../../utils/geometry';
 import { interpolateNumber } from '../../utils/math';
 
-/** Drawing units are about a centimetre on a car. y points up, and the ground is y = 0. */
-export interface Point {
-  x: number;
-  y: number;
-}
+// Drawing units are about a centimetre on a car. y points up, and the ground is y = 0.
 
 export interface Contour {
   points: readonly Point[];

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { colors } from '../../../constants/theme';
+import type { Point } from '../../../utils/geometry';
 import { DrawingFrame, FRAME_WIDTH } from './DrawingFrame';
 import { DrawingLabel } from './DrawingLabel';
 
@@ -49,7 +50,7 @@ function LimitLine({ label, y, color }: { label: string; y: number; color: strin
   );
 }
 
-function TimeMarker({ x, y }: { x: number; y: number }): ReactElement {
+function TimeMarker({ x, y }: Point): ReactElement {
   return (
     <G stroke={colors.textMain}>
       <Path d={`M${x} ${y}V${SPAN_Y}`} strokeOpacity={0.6} strokeDasharray="1 4" />

@@ -3,10 +3,10 @@ import {
   createPair,
   createRect,
   repeatShape,
-  type Point,
   type Shape,
 } from '../../../lib/vehicles/shapes';
 import type { VehiclePart } from '../../../lib/vehicles/vehicleTypes';
+import type { Point } from '../../../utils/geometry';
 import { drawPanel, drawStroke } from './bodywork';
 import { SPARE_SCALE, type Wheel } from './wheels';
 

@@ -1,6 +1,7 @@
-import { createCircle, offsetPoint, type Point, type Shape } from '../../../lib/vehicles/shapes';
+import { createCircle, offsetPoint, type Shape } from '../../../lib/vehicles/shapes';
 import type { Paint } from '../../../lib/vehicles/vehiclePalette';
 import type { VehiclePart } from '../../../lib/vehicles/vehicleTypes';
+import type { Point } from '../../../utils/geometry';
 import { drawFill } from './bodywork';
 
 interface Rim {

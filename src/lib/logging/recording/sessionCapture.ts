@@ -1,4 +1,5 @@
 import type { AppServices } from '../../../services/AppServices';
+import { combineSubscriptions } from '../../../utils/combineSubscriptions';
 import type { AppStores } from '../../runtime/appStores';
 import type { Controller } from '../../runtime/Controller';
 import { createMeasurement } from './measurement';
@@ -33,7 +34,7 @@ export function startSessionCapture(
     driverSide,
   });
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     lifecycle.subscribe((state) => setBackground(state === 'background')),
     stores.tilt.subscribe(({ reading }, previous) => {
       if (!reading || reading === previous.reading) return;
@@ -43,12 +44,12 @@ export function startSessionCapture(
     stores.position.subscribe(({ fix }, previous) => {
       if (fix && fix !== previous.fix) buffer.addFix(fix, getTimeMs());
     }),
-  ];
+  ]);
 
   return {
     sessionId,
     buffer,
     getElapsedMs: () => getTimeMs() - startedAtMs,
-    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+    dispose: unsubscribe,
   };
 }
