@@ -14,12 +14,15 @@ const CRUISE_TIME_CONSTANT_SEC = 35;
 export function correctWindow(filter: TiltFilter): TiltFilter {
   const { accelerometer, gyroscope } = filter;
   const { durationSec } = accelerometer;
+  // Decided first: the window in which a movement starts must not be measured as a standstill.
+  const isStill = isWindowStill(filter.estimate.state, gyroscope, accelerometer);
+  const stillSec = isStill ? filter.stillSec + durationSec : 0;
+
   const predicted = predictWindow(filter.estimate, gyroscope, accelerometer);
-  const updated = applyMeasurements(predicted, createWindowMeasurements(filter));
+  const updated = applyMeasurements(predicted, createWindowMeasurements({ ...filter, stillSec }));
   const estimate = updated ?? predicted;
 
   const disagreementChangeSec = updated ? -durationSec : durationSec;
-  const isStill = isWindowStill(estimate.state, gyroscope, accelerometer);
   return {
     ...filter,
     estimate,
@@ -27,7 +30,7 @@ export function correctWindow(filter: TiltFilter): TiltFilter {
     gyroscope: clearSensorWindow(gyroscope),
     cruiseSpeedMps: computeCruiseSpeedMps(filter),
     axleDisagreementSec: Math.max(0, filter.axleDisagreementSec + disagreementChangeSec),
-    stillSec: isStill ? filter.stillSec + durationSec : 0,
+    stillSec,
   };
 }
 

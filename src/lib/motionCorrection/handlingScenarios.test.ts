@@ -11,6 +11,7 @@ import {
   type Motion,
   type MotionSample,
 } from '../../../tests/support/phoneMotion';
+import { clampNumber } from '../../utils/math';
 import { addVectors } from '../../utils/vectors';
 
 const LIFT_START_SEC = 15;
@@ -54,6 +55,14 @@ describe.each([
       expect(measurePeakErrorDeg(prepareSamples(samples), 11.5)).toBeLessThan(0.5);
     },
   );
+
+  it('follows a sudden lean from a standstill within 0.5°', () => {
+    const samples = recordMotion(
+      (timeSec) => createBodyState({ rollDeg: clampNumber(120 * (timeSec - 6), 0, 31) }),
+      10,
+    );
+    expect(measurePeakErrorDeg(prepareSamples(samples), 6.5)).toBeLessThan(0.5);
+  });
 
   it.each([0, 3, 15])('recovers in 3 s when lifted out and put back at %d m/s', (speedMps) => {
     const samples = recordMotion(
