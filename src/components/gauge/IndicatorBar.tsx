@@ -1,17 +1,20 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { colors, spacing } from '../../constants/theme';
 import { useSettings } from '../../hooks/useSettings';
 import { useTiltAngleValue } from '../../hooks/useTiltAngleValue';
 import { getEnabledAlarmConfig } from '../../lib/alarms/alarmSettings';
-import { createBarScale, SEGMENTS_PER_SIDE } from '../../lib/gauge/indicatorBarScale';
+import {
+  createBarScale,
+  createSegmentsPath,
+  SEGMENTS_PER_SIDE,
+} from '../../lib/gauge/indicatorBarScale';
 import { CARD_METRICS } from '../../lib/gauge/tiltCardLayout';
 import type { CardPartProps } from './CardPartProps';
 
-const SEGMENT_INDICES = Array.from({ length: SEGMENTS_PER_SIDE }, (_, index) => index);
-const SEGMENT_FILL_RATIO = 0.78;
 const UNLIT_ZONE_OPACITY = 0.3;
 
 interface IndicatorBarProps extends CardPartProps {
@@ -24,7 +27,7 @@ export function IndicatorBar({ width, ...partProps }: IndicatorBarProps): ReactE
   const isPositiveLeft = useSettings(({ driverSide }) => axis === 'roll' && driverSide === 'left');
   const sideProps = { ...partProps, width: (width - spacing.xs * scale) / 2 };
   return (
-    <View aria-hidden style={[styles.bar, { height: CARD_METRICS.barHeight * scale }]}>
+    <View aria-hidden style={styles.bar}>
       <View style={styles.mirrored}>
         <BarSide {...sideProps} direction={isPositiveLeft ? 'positive' : 'negative'} />
       </View>
@@ -53,29 +56,27 @@ function BarSide({ axis, direction, palette, scale, width }: BarSideProps): Reac
     transform: [{ translateX: ((litCount.get() ?? 0) - SEGMENTS_PER_SIDE) * segmentSpacing }],
   }));
 
-  function renderSegment(index: number, backgroundColor: string, opacity = 1): ReactElement {
-    const frame = {
-      left: (index + (1 - SEGMENT_FILL_RATIO) / 2) * segmentSpacing,
-      width: SEGMENT_FILL_RATIO * segmentSpacing,
-      borderRadius: 3 * scale,
-    };
-    return <View key={index} style={[styles.segment, frame, { backgroundColor, opacity }]} />;
-  }
-
-  function renderUnlitSegment(index: number): ReactElement {
-    if (index < barScale.firstWarningIndex) return renderSegment(index, palette.track);
-    return renderSegment(
-      index,
-      index < barScale.firstDangerIndex ? palette.warningZone : colors.danger,
-      UNLIT_ZONE_OPACITY,
-    );
-  }
-
+  const { firstWarningIndex, firstDangerIndex } = barScale;
+  const size = { width, height: CARD_METRICS.barHeight * scale };
   return (
-    <View style={[styles.side, { width }]}>
-      {SEGMENT_INDICES.map(renderUnlitSegment)}
+    <View style={styles.side}>
+      <Svg {...size}>
+        <Path d={createSegmentsPath(0, firstWarningIndex, size)} fill={palette.track} />
+        <G fillOpacity={UNLIT_ZONE_OPACITY}>
+          <Path
+            d={createSegmentsPath(firstWarningIndex, firstDangerIndex, size)}
+            fill={palette.warningZone}
+          />
+          <Path
+            d={createSegmentsPath(firstDangerIndex, SEGMENTS_PER_SIDE, size)}
+            fill={colors.danger}
+          />
+        </G>
+      </Svg>
       <Animated.View style={[StyleSheet.absoluteFill, slideStyle]}>
-        {SEGMENT_INDICES.map((index) => renderSegment(index, palette.indicator))}
+        <Svg {...size}>
+          <Path d={createSegmentsPath(0, SEGMENTS_PER_SIDE, size)} fill={palette.indicator} />
+        </Svg>
       </Animated.View>
     </View>
   );
@@ -84,6 +85,5 @@ function BarSide({ axis, direction, palette, scale, width }: BarSideProps): Reac
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'space-between' },
   mirrored: { transform: [{ scaleX: -1 }] },
-  side: { height: '100%', overflow: 'hidden' },
-  segment: { position: 'absolute', top: 0, bottom: 0 },
+  side: { overflow: 'hidden' },
 });
