@@ -28,9 +28,9 @@ export interface FakeServices extends FakeSensors {
   system: FakeSystemBridge;
 }
 
-export async function createFakeServices(): Promise<FakeServices> {
+export function createFakeServices(): FakeServices {
   const fileStorage = createFakeFileStorage();
-  const databaseFile = await createFakeDatabaseFile();
+  const databaseFile = createFakeDatabaseFile();
   return {
     ...createFakeSensors(),
     alarmPlayer: createFakeAlarmPlayer(fileStorage),

@@ -43,7 +43,7 @@ function rollBackOpenTransaction(database: Database): void {
   database.run('SAVEPOINT disconnect; ROLLBACK');
 }
 
-export function createFakeDatabaseFile(): Promise<FakeDatabaseFile> {
+export function createFakeDatabaseFile(): FakeDatabaseFile {
   let databasePromise: Promise<Database> | undefined;
   let currentConnection: SqlDatabase | null = null;
 
@@ -82,5 +82,5 @@ export function createFakeDatabaseFile(): Promise<FakeDatabaseFile> {
       await fake.queryRows(`PRAGMA max_page_count = ${maxPageCount}`);
     },
   };
-  return Promise.resolve(fake);
+  return fake;
 }

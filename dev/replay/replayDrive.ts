@@ -35,7 +35,7 @@ export async function replayDrive(
   samples: readonly DriveSample[],
   { settings = {}, mount = UPRIGHT_MOUNT, hasGps = true }: ReplayOptions = {},
 ): Promise<ReplayResult> {
-  const services = await createFakeServices();
+  const services = createFakeServices();
   services.screenRotation.setOrientation(mount.orientation);
   services.location.permission = hasGps ? 'precise' : 'denied';
   await storeSettings(services.keyValueStorage, settings);

@@ -25,7 +25,7 @@ export interface HeadlessApp extends AppRuntime {
 
 /** Starts the whole app without its user interface, on a fake phone in a simulated vehicle. */
 export async function startHeadlessApp(options: LaunchOptions = {}): Promise<HeadlessApp> {
-  const services = options.services ?? (await createFakeServices());
+  const services = options.services ?? createFakeServices();
   if (options.settings) await storeSettings(services.keyValueStorage, options.settings);
   const simulator = startSimulator(services, options.controls);
   const runtime = await startAppRuntime(services);

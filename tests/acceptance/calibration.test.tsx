@@ -97,7 +97,7 @@ describe('the Calibrate screen', () => {
   });
 
   it('explains that a phone without a motion sensor cannot be calibrated', async () => {
-    const services = await createFakeServices();
+    const services = createFakeServices();
     services.motion.availability = { accelerometer: false, gyroscope: false, deviceMotion: false };
     await renderApp({ initialUrl: '/calibrate', services });
     expect(screen.getByText(/nothing to calibrate/)).toBeVisible();

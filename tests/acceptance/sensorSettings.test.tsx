@@ -63,7 +63,7 @@ describe('the Sensors screen', () => {
   });
 
   it('disables the modes whose sensor is missing, and selects the accelerometer', async () => {
-    const services = await createFakeServices();
+    const services = createFakeServices();
     services.motion.availability = { accelerometer: true, gyroscope: false, deviceMotion: false };
     await renderApp({ initialUrl: SENSORS_URL, services });
     expect(screen.getByRole('radio', { name: 'Gyroscope fusion' })).toBeDisabled();

@@ -12,7 +12,7 @@ async function renderDrive(
   locationState: Partial<FakeLocationSource> = {},
   options: Parameters<typeof renderApp>[0] = {},
 ) {
-  const services = await createFakeServices();
+  const services = createFakeServices();
   Object.assign(services.location, locationState);
   const controls = { pose: DRIVING_POSE };
   const app = await renderApp({ initialUrl: '/trip', services, controls, ...options });
@@ -177,7 +177,7 @@ describe('the compass and elevation settings', () => {
   ] as const)(
     'disable the option of a missing %s',
     async (sensorName, optionName, fallbackName) => {
-      const services = await createFakeServices();
+      const services = createFakeServices();
       services[sensorName].isAvailable = false;
       await renderApp({
         initialUrl: '/settings/sensors',

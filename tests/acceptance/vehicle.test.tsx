@@ -16,7 +16,7 @@ function queryDialImage(view: 'rear' | 'side', vehicleIdOrPhoto: string) {
 }
 
 async function renderAppWithPhotos(initialUrl: string) {
-  const services = await createFakeServices();
+  const services = createFakeServices();
   const photoUri = services.fileStorage.addTemporaryFile('photo.png', PHOTO_BYTES);
   await services.fileStorage.storeFile(photoUri, 'rear.png');
   await services.fileStorage.storeFile(photoUri, 'side.png');

@@ -64,7 +64,7 @@ const runsArbitrary = fc.uniqueArray(
 );
 
 async function startWithRecordedRuns(runs) {
-  const services = await createFakeServices();
+  const services = createFakeServices();
   const database = createLogDatabase(services.openDatabase);
   for (const run of runs) await saveBatch(database, run);
   return startLogApp({ services });

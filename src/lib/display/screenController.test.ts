@@ -4,7 +4,7 @@ import type { Settings } from '../settings/settingsSchema';
 import { startScreenController } from './screenController';
 
 async function startController(settings: Partial<Settings> = {}) {
-  const services = await createFakeServices();
+  const services = createFakeServices();
   const stores = await loadAppStores(services.keyValueStorage);
   stores.settings.setState(settings);
   return { ...services, stores, controller: startScreenController(services, stores) };

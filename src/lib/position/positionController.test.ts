@@ -19,7 +19,7 @@ describe('startPositionController', () => {
     ['barometer', 'hasBarometer'],
     ['magnetometer', 'hasMagnetometer'],
   ] as const)('treats the %s as missing if its availability query fails', async (sensor, key) => {
-    const services = await createFakeServices();
+    const services = createFakeServices();
     services[sensor].checkAvailability = () => Promise.reject(new Error('React context is lost'));
     const app = await startHeadlessApp({ services });
     expect(app.stores.position.getState()[key]).toBe(false);

@@ -9,7 +9,7 @@ describe('an uncalibrated launch on a slope, with the lock applied after the fir
     ['reverseLandscape', 'fusion', 0],
     ['landscape', 'flat', 90],
   ] as const)('reads true at once in %s and mode %s', async (orientation, mode, reclineDeg) => {
-    const services = await createFakeServices();
+    const services = createFakeServices();
     const { setOrientation } = services.screenRotation;
     services.screenRotation.setOrientation = (nextOrientation) =>
       void services.clock.startTimeout(() => setOrientation(nextOrientation), 300);
@@ -25,7 +25,7 @@ describe('an uncalibrated launch on a slope, with the lock applied after the fir
 });
 
 it('reads tilt although the query for the available sensors fails', async () => {
-  const services = await createFakeServices();
+  const services = createFakeServices();
   services.motion.getAvailability = () => Promise.reject(new Error('React context is lost'));
   const app = await startTiltHarness({ services });
   expect(app.getReading()).toEqual(matchAngles(0, 0));

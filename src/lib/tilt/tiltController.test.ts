@@ -12,7 +12,7 @@ function countSensorListeners({ services: { motion } }) {
 }
 
 async function startWithSensors(availability) {
-  const services = await createFakeServices();
+  const services = createFakeServices();
   services.motion.availability = availability;
   return startTiltHarness({ services });
 }

@@ -6,7 +6,7 @@ import { createLogDatabase } from './logDatabase';
 import { MIGRATIONS } from './migrations';
 
 async function openLogDatabase() {
-  const file = await createFakeDatabaseFile();
+  const file = createFakeDatabaseFile();
   return { file, database: createLogDatabase(file.openDatabase) };
 }
 
@@ -38,7 +38,7 @@ describe('opening', () => {
   });
 
   it('leaves the gauge working after a failure', async () => {
-    const services = await createFakeServices();
+    const services = createFakeServices();
     services.databaseFile.faults.failsToOpen = true;
     const app = await startLogApp({ services });
     await app.advanceTime(500);

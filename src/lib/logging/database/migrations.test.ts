@@ -34,7 +34,7 @@ const VERSION_1_DATABASE = `
   PRAGMA user_version = 1;`;
 
 async function startWithVersion1Database() {
-  const services = await createFakeServices();
+  const services = createFakeServices();
   await services.databaseFile.queryRows(VERSION_1_DATABASE);
   return startLogApp({ services });
 }

@@ -12,7 +12,7 @@ async function startWithRun(run, options) {
 
 /** Returns services whose `sampleReadCount` counts the sample rows that queries return. */
 async function createCountingServices() {
-  const services = { ...(await createFakeServices()), sampleReadCount: 0 };
+  const services = { ...createFakeServices(), sampleReadCount: 0 };
   services.openDatabase = async () => {
     const connection = await services.databaseFile.openDatabase();
     return {
