@@ -6,7 +6,7 @@ import {
 } from '../../src/lib/backup/backupRecords';
 import type { SessionRecords } from '../../src/lib/logging/logTypes';
 
-export interface BackupObject {
+interface BackupObject {
   version: number;
   settings: object;
   sessions: ReturnType<typeof toSessionRecord>[];

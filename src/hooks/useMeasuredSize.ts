@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-interface MeasuredSize {
-  width: number;
-  height: number;
-}
+import type { Size } from '../utils/geometry';
 
 /** Returns a view's size, null until it is laid out, and the `onLayout` handler that measures it. */
 export function useMeasuredSize(): [
-  size: MeasuredSize | null,
+  size: Size | null,
   onLayout: (event: LayoutChangeEvent) => void,
 ] {
-  const [size, setSize] = useState<MeasuredSize | null>(null);
+  const [size, setSize] = useState<Size | null>(null);
 
   function measureSize(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;

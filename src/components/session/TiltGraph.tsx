@@ -4,10 +4,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { useGraphCursorGesture } from '../../hooks/useGraphCursorGesture';
-import type { Size } from '../../lib/gauge/tiltCardLayout';
 import type { SessionDetail } from '../../lib/logging/logTypes';
 import { createGraphScales, findMomentAtX } from '../../lib/sessionReview/graphScales';
 import type { Moment } from '../../lib/sessionReview/moments';
+import type { Size } from '../../utils/geometry';
 import { GraphAxes } from './GraphAxes';
 import { GraphCursor } from './GraphCursor';
 import { GraphSeries } from './GraphSeries';

@@ -5,7 +5,7 @@ const SHORT_HEX_COLOR_PATTERN = /^#(\w)(\w)(\w)$/;
 
 const alarmListSchema = z.array(z.looseObject({ axis: z.string() }));
 
-export type JsonObject = Record<string, unknown>;
+type JsonObject = Record<string, unknown>;
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);

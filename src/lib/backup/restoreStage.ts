@@ -11,7 +11,7 @@ import { stageEpisodes, stageSamples, type StagedSession } from './stagedSession
 /** Each flush waits for the disk once, and the recorder waits for the flush. */
 const FLUSH_RECORD_COUNT = 500;
 
-export interface RestoreStage {
+interface RestoreStage {
   addRecords: (records: BackupRecords) => Promise<void>;
   /** Writes the records that are still buffered, and returns every session that was mentioned. */
   finishStaging: () => Promise<StagedSession[]>;

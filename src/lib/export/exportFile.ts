@@ -15,7 +15,7 @@ export interface ExportDefinition {
   writeContents: (context: ExportContext) => Promise<void>;
 }
 
-export interface ExportedFile {
+interface ExportedFile {
   uri: string;
   mimeType: string;
 }

@@ -1,6 +1,7 @@
 import { sizes, spacing } from '../../constants/theme';
+import type { Size } from '../../utils/geometry';
 import { clampNumber } from '../../utils/math';
-import { computeTiltCardLayout, type Size, type TiltCardLayout } from './tiltCardLayout';
+import { computeTiltCardLayout, type TiltCardLayout } from './tiltCardLayout';
 
 export const GAUGE_GAP = spacing.sm;
 

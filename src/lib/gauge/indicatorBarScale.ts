@@ -1,8 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 
+import type { Size } from '../../utils/geometry';
 import { clampNumber } from '../../utils/math';
 import type { AlarmConfig } from '../alarms/alarmSettings';
-import type { Size } from './tiltCardLayout';
 
 export const SEGMENTS_PER_SIDE = 16;
 

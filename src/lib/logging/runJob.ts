@@ -43,14 +43,14 @@ function describeFailure(error: unknown): string {
   return isStorageFullError(error) ? STORAGE_FULL_MESSAGE : UNEXPECTED_FAILURE_MESSAGE;
 }
 
-/** Runs `work` and turns its outcome into a result for the screens. Never rejects. */
+/** Runs `runTask` and turns its outcome into a result for the screens. Never rejects. */
 export async function runJob<Value>(
   services: Pick<AppServices, 'clock' | 'system'>,
   options: JobOptions,
-  work: (reportProgress: ReportProgress) => Promise<Value>,
+  runTask: (reportProgress: ReportProgress) => Promise<Value>,
 ): Promise<JobResult<Value>> {
   try {
-    return { status: 'done', value: await work(createProgressReporter(services, options)) };
+    return { status: 'done', value: await runTask(createProgressReporter(services, options)) };
   } catch (error) {
     if (error instanceof JobCanceledError) return { status: 'canceled' };
     return { status: 'failed', message: describeFailure(error) };

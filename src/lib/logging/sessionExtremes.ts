@@ -8,13 +8,13 @@ export const NO_EXTREMES: SessionExtremes = {
   minRollDeg: null,
 };
 
-/** Applies `combine` if both values are known, and otherwise returns the known one. */
+/** Applies `combineValues` if both values are known, and otherwise returns the known one. */
 export function combineKnownValues(
-  combine: (first: number, second: number) => number,
+  combineValues: (first: number, second: number) => number,
   first: number | null,
   second: number | null,
 ): number | null {
-  return first === null || second === null ? (first ?? second) : combine(first, second);
+  return first === null || second === null ? (first ?? second) : combineValues(first, second);
 }
 
 export function mergeExtremes(first: SessionExtremes, second: SessionExtremes): SessionExtremes {

@@ -1,7 +1,6 @@
 import { scaleLinear, scaleTime, type ScaleLinear, type ScaleTime } from 'd3-scale';
 
-import type { PathPoint } from '../../utils/geometry';
-import type { Size } from '../gauge/tiltCardLayout';
+import type { PathPoint, Size } from '../../utils/geometry';
 import type { LogSession } from '../logging/logTypes';
 import { getAxisAngleDeg, type TiltAxis } from '../tilt/tiltState';
 import { computeSteepestAngleDeg, snapToMoment, type Moment } from './moments';

@@ -1,5 +1,5 @@
+import type { Size } from '../../utils/geometry';
 import { clampNumber } from '../../utils/math';
-import type { Size } from '../gauge/tiltCardLayout';
 
 const MIN_WIDE_WIDTH = 600;
 /** Below this height, a graph above the route would push the route off the screen. */

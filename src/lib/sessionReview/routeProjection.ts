@@ -1,6 +1,5 @@
-import type { PathPoint } from '../../utils/geometry';
+import type { PathPoint, Size } from '../../utils/geometry';
 import { toRadians, wrapSignedDeg } from '../../utils/math';
-import type { Size } from '../gauge/tiltCardLayout';
 import type { Coordinates } from '../position/geodesy';
 
 const METERS_PER_LATITUDE_DEG = 111_195;

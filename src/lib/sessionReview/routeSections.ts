@@ -4,7 +4,7 @@ import type { AlarmLevel } from '../alarms/alarmState';
 import type { TiltAngles } from '../tilt/tiltState';
 
 /** Consecutive route points of one colour. Adjacent sections share their boundary point. */
-export interface RouteSection<Point> {
+interface RouteSection<Point> {
   level: AlarmLevel;
   points: Point[];
 }

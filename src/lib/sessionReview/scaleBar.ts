@@ -3,7 +3,7 @@ import { convertFromMeters, convertToMeters, type DistanceUnit } from '../../uti
 
 const SHORT_DISTANCE_UNITS = { km: 'm', mi: 'ft' } as const;
 
-export interface ScaleBar {
+interface ScaleBar {
   width: number;
   label: string;
 }

@@ -17,7 +17,7 @@ export function computeMaxMagnitudeDeg(extremes: SessionExtremes, axis: TiltAxis
   return magnitudesDeg.length > 0 ? Math.max(...magnitudesDeg) : null;
 }
 
-export interface LogTotals {
+interface LogTotals {
   durationMs: number;
   /** Null if no session had a position. */
   distanceM: number | null;

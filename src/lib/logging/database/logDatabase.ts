@@ -8,19 +8,21 @@ import { MIGRATIONS } from './migrations';
  * one at a time in call order, so no statement joins the transaction of another caller.
  */
 export interface LogDatabase extends SqlExecutor {
-  /** `work` must use only the executor it receives, and be short: the recorder waits for it. */
-  runTransaction: <Result>(work: (executor: SqlExecutor) => Promise<Result>) => Promise<Result>;
+  /** `runStatements` must use only the executor it receives, and be short: the recorder waits for it. */
+  runTransaction: <Result>(
+    runStatements: (executor: SqlExecutor) => Promise<Result>,
+  ) => Promise<Result>;
   /** Earlier calls finish and later ones reject, so no job outlives the app's runtime. */
   close: () => Promise<void>;
 }
 
 async function runTransaction<Result>(
   connection: SqlDatabase,
-  work: (executor: SqlExecutor) => Promise<Result>,
+  runStatements: (executor: SqlExecutor) => Promise<Result>,
 ): Promise<Result> {
   await connection.runScript('BEGIN IMMEDIATE');
   try {
-    const result = await work(connection);
+    const result = await runStatements(connection);
     await connection.runScript('COMMIT');
     return result;
   } catch (error) {
@@ -76,8 +78,8 @@ export function createLogDatabase(openDatabase: OpenSqlDatabase): LogDatabase {
       mutex.runExclusive(async () => (await getConnection()).runStatement(sql, parameters)),
     queryRows: (sql, parameters) =>
       mutex.runExclusive(async () => (await getConnection()).queryRows(sql, parameters)),
-    runTransaction: (work) =>
-      mutex.runExclusive(async () => runTransaction(await getConnection(), work)),
+    runTransaction: (runStatements) =>
+      mutex.runExclusive(async () => runTransaction(await getConnection(), runStatements)),
     close: () =>
       mutex.runExclusive(async () => {
         isClosed = true;

@@ -7,7 +7,7 @@ import type { StoredSession } from './sessionTable';
 export type SampleCursor = Pick<IndexedSample, 'index' | 'timeMs' | 'id'>;
 
 /** The first `sampleCount` samples of a data set. A running recording may have added more. */
-export type SampleRange = Pick<StoredSession, 'dataSetId' | 'sampleCount'>;
+type SampleRange = Pick<StoredSession, 'dataSetId' | 'sampleCount'>;
 
 export const START_CURSOR: SampleCursor = { index: -1, timeMs: Number.MIN_SAFE_INTEGER, id: 0 };
 

@@ -9,10 +9,7 @@ import { extendEpisode, isSameEpisode, startEpisode } from './episodes';
 import type { Measurement } from './measurement';
 import { getDueSampleTimeMs } from './sampleSchedule';
 
-export type SessionHeader = Pick<
-  LogSession,
-  'id' | 'startedAtMs' | 'intervalSec' | 'mode' | 'driverSide'
->;
+type SessionHeader = Pick<LogSession, 'id' | 'startedAtMs' | 'intervalSec' | 'mode' | 'driverSide'>;
 
 /** Turns readings into the records of one session, and holds them until they are saved. */
 export interface SessionBuffer {

@@ -1,6 +1,6 @@
 import type { Clock } from '../../../services/Clock';
 
-export interface SessionClock {
+interface SessionClock {
   startedAtMs: number;
   /** Epoch time that never runs backwards, whatever happens to the phone's date and time. */
   getTimeMs: () => number;
