@@ -1,18 +1,19 @@
-import { createDeviceFileExchange } from '../../src/services/device/deviceFileExchange';
+import { getDocumentAsync } from 'expo-document-picker';
+
 import type { FileExchange } from '../../src/services/FileExchange';
 import type { FakeFileStorage } from '../fakes/fakeFileStorage';
 
 /** Picks with the browser's file dialog, and shares by downloading. */
 export function createBrowserFileExchange(temporaryFiles: FakeFileStorage): FileExchange {
   return {
-    async pickDocument(kind) {
-      const pickedDocument = await createDeviceFileExchange().pickDocument(kind);
-      if (!pickedDocument) return null;
-      const bytes = new Uint8Array(await (await fetch(pickedDocument.uri)).arrayBuffer());
-      return {
-        ...pickedDocument,
-        uri: temporaryFiles.addTemporaryFile(pickedDocument.name, bytes),
-      };
+    async pickDocument() {
+      const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+      if (!file) return null;
+      const uri = temporaryFiles.addTemporaryFile(
+        file.name,
+        new Uint8Array(await file.arrayBuffer()),
+      );
+      return { uri, name: file.name, sizeBytes: file.size };
     },
     shareFile(uri, mimeType) {
       const link = document.createElement('a');

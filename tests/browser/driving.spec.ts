@@ -18,10 +18,10 @@ async function measureDrawingErrorsDeg() {
   const errorsDeg = [];
   while (errorsDeg.length < 120) {
     await new Promise(requestAnimationFrame);
-    const { a, b } = new DOMMatrix(
+    const { a: cosine, b: sine } = new DOMMatrix(
       getComputedStyle(document.querySelector('[data-testid="roll-vehicle"]')).transform,
     );
-    const drawnRollDeg = (-Math.atan2(b, a) * 180) / Math.PI;
+    const drawnRollDeg = (-Math.atan2(sine, cosine) * 180) / Math.PI;
     errorsDeg.push(Math.abs(drawnRollDeg - sidehill.stores.tilt.getState().reading.rollDeg));
   }
   return errorsDeg;
