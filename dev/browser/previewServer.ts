@@ -9,7 +9,7 @@ import { PROJECT_DIRECTORY, runExpoCli } from '../release/runExpoCli';
 
 const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close: () => void;
 }

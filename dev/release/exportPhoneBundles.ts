@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { PROJECT_DIRECTORY, runExpoCli } from './runExpoCli';
 
-export interface PhoneBundle {
+interface PhoneBundle {
   platform: string;
   bytecodeSizeBytes: number;
   /** Relative to the project directory, with a leading slash. */

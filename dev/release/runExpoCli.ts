@@ -19,6 +19,7 @@ export function runExpoCli(
     cwd: projectDirectory,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT },
     encoding: 'utf8',
+    stdio: 'pipe',
     maxBuffer: MAX_OUTPUT_BYTES,
   });
 }

@@ -13,7 +13,7 @@ const MIN_DANGER_ZONE_DEG = 8;
 const LEVEL_TOLERANCE_DEG = 0.5;
 
 /** One side of the indicator bar. Indices count from the centre outward. */
-export interface BarScale {
+interface BarScale {
   firstWarningIndex: number;
   firstDangerIndex: number;
   countLitSegments: (magnitudeDeg: number) => number;
