@@ -26,12 +26,13 @@ export function LogContent({ sessions, job }: LogContentProps): ReactElement {
   const inlinePanel = hasSideColumn ? null : backupPanel;
   const isEmpty = sessions.length === 0;
 
-  // Erasing starts from the header at any scroll offset, and the panel reports its progress.
+  // While the panel reports on a job it comes first and is in view, also on a short screen.
   const listRef = useRef<FlatList<SessionListItem>>(null);
-  const isEraseReported = job.state.status !== 'idle' && job.state.kind === 'erase';
+  const isReporting = job.state.status !== 'idle' || Boolean(backupActions.restoreOutcome);
+  const isPanelFirst = !isEmpty || isReporting;
   useEffect(() => {
-    if (isEraseReported) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [isEraseReported]);
+    if (isReporting) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isReporting, job.state.status]);
 
   return (
     <View style={styles.columns}>
@@ -40,8 +41,8 @@ export function LogContent({ sessions, job }: LogContentProps): ReactElement {
         data={sessions}
         windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <SessionRow session={item} />}
-        ListHeaderComponent={isEmpty ? null : inlinePanel}
-        ListFooterComponent={isEmpty ? inlinePanel : null}
+        ListHeaderComponent={isPanelFirst ? inlinePanel : null}
+        ListFooterComponent={isPanelFirst ? null : inlinePanel}
         ListEmptyComponent={EmptyLog}
         style={styles.list}
         contentContainerStyle={styles.content}
