@@ -17,12 +17,12 @@ interface RecordButtonProps {
 export function RecordButton({ isCompact }: RecordButtonProps): ReactElement {
   const { logging } = useAppRuntime().controllers;
   const timeText = useRecordingTimeText();
-  const startRecording = useSelectionFeedback(() => void logging.startRecording());
-  const stopRecording = useSelectionFeedback(() => void logging.stopRecording());
+  const startRecording = useSelectionFeedback(logging.startRecording);
+  const stopRecording = useSelectionFeedback(logging.stopRecording);
 
   if (timeText === null) {
     return (
-      <HeaderPill accessibilityLabel="Start recording" onPress={startRecording}>
+      <HeaderPill accessibilityLabel="Start recording" onPress={() => startRecording()}>
         <Icon name="radio-button-on" />
         {!isCompact && (
           <GaugeText variant="control" fontSize={typography.control.fontSize}>
@@ -33,7 +33,7 @@ export function RecordButton({ isCompact }: RecordButtonProps): ReactElement {
     );
   }
   return (
-    <HeaderPill accessibilityLabel="Stop recording" onPress={stopRecording}>
+    <HeaderPill accessibilityLabel="Stop recording" onPress={() => stopRecording()}>
       <RecordingDot />
       <GaugeText variant="numberSmall" fontSize={typography.numberSmall.fontSize}>
         {isCompact ? timeText : `REC ${timeText}`}

@@ -34,7 +34,10 @@ export function StripField<Name extends keyof StoreStates>({
 }: StripFieldProps<Name>): ReactElement {
   const { value, unit } = useFocusedAppStore(storeName, formatState);
   return (
-    <View accessible style={{ minWidth: widthEm * layout.valueFontSize }}>
+    <View
+      accessible
+      style={{ minWidth: widthEm * layout.valueFontSize, height: layout.fieldHeight }}
+    >
       <GaugeText variant="labelSmall" color={palette.secondaryText} fontSize={layout.labelFontSize}>
         {label}
       </GaugeText>

@@ -17,6 +17,7 @@ const MIN_STRIP_HEIGHT = sizes.touchTarget + 2;
 export interface StripLayout {
   isOneRow: boolean;
   height: number;
+  fieldHeight: number;
   valueFontSize: number;
   labelFontSize: number;
 }
@@ -49,12 +50,13 @@ function computeStripLayout({ width, height }: Size): StripLayout {
     STRIP_FONT_SIZE.max,
   );
   const labelFontSize = Math.max(10, 0.54 * valueFontSize);
-  const rowHeight = 1.3 * (valueFontSize + labelFontSize);
-  const verticalPadding = 0.75 * valueFontSize;
+  const fieldHeight = 1.25 * (valueFontSize + labelFontSize);
+  const verticalPadding = 0.85 * valueFontSize;
   return {
     isOneRow,
     valueFontSize,
     labelFontSize,
-    height: Math.max(MIN_STRIP_HEIGHT, (isOneRow ? 1 : 2) * rowHeight + verticalPadding),
+    fieldHeight,
+    height: Math.max(MIN_STRIP_HEIGHT, (isOneRow ? 1 : 2) * fieldHeight + verticalPadding),
   };
 }
