@@ -37,4 +37,6 @@ module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
   // With a cold cache, the first test that renders the app also waits for Babel to transform it.
   testTimeout: 300_000,
+  // Each test file that renders the app leaves its modules in the worker's heap.
+  workerIdleMemoryLimit: '512MB',
 };
