@@ -22,7 +22,8 @@ async function measureDrawingErrorsDeg() {
       getComputedStyle(document.querySelector('[data-testid="roll-vehicle"]')).transform,
     );
     const drawnRollDeg = (-Math.atan2(sine, cosine) * 180) / Math.PI;
-    errorsDeg.push(Math.abs(drawnRollDeg - sidehill.stores.tilt.getState().reading.rollDeg));
+    const { reading } = sidehill.stores.tilt.getState();
+    if (reading) errorsDeg.push(Math.abs(drawnRollDeg - reading.rollDeg));
   }
   return errorsDeg;
 }
