@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
 import { colors, fonts } from '../../constants/theme';
 import { useSettings } from '../../hooks/useSettings';
-import { getEnabledAlarmConfig } from '../../lib/alarms/alarmSettings';
+import { getEnabledAlarmConfig, type TiltDirection } from '../../lib/alarms/alarmSettings';
 import {
   computeDialPoint,
   createArcsPath,
@@ -74,7 +74,7 @@ export function DialFace({ axis, size, palette }: DialFaceProps): ReactElement {
 
 interface LimitArcsProps {
   axis: TiltAxis;
-  direction: 'positive' | 'negative';
+  direction: TiltDirection;
   warningColor: string;
 }
 

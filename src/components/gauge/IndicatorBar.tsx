@@ -6,7 +6,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { colors, spacing } from '../../constants/theme';
 import { useSettings } from '../../hooks/useSettings';
 import { useTiltAngleValue } from '../../hooks/useTiltAngleValue';
-import { getEnabledAlarmConfig } from '../../lib/alarms/alarmSettings';
+import { getEnabledAlarmConfig, type TiltDirection } from '../../lib/alarms/alarmSettings';
 import {
   createBarScale,
   createSegmentsPath,
@@ -37,7 +37,7 @@ export function IndicatorBar({ width, ...partProps }: IndicatorBarProps): ReactE
 }
 
 interface BarSideProps extends IndicatorBarProps {
-  direction: 'positive' | 'negative';
+  direction: TiltDirection;
 }
 
 /** A row of lit segments slides in over the unlit ones, a whole segment at a time. */

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { colors } from '../../constants/theme';
 import { useSettings } from '../../hooks/useSettings';
 import type { SessionDetail } from '../../lib/logging/logTypes';
-import { hasPosition } from '../../lib/sessionReview/moments';
+import { hasPosition } from '../../lib/logging/sampleGaps';
 import type { RouteProjection } from '../../lib/sessionReview/routeProjection';
 import { listSegmentGaps, splitSegmentByLevel } from '../../lib/sessionReview/routeSections';
 import { EpisodeDots } from './EpisodeDots';

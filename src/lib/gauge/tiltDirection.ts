@@ -1,4 +1,5 @@
 import { roundToDecimals } from '../../utils/math';
+import { getTiltDirection } from '../alarms/alarmSettings';
 import type { Settings } from '../settings/settingsSchema';
 import type { TiltAxis } from '../tilt/tiltState';
 
@@ -11,7 +12,7 @@ const DIRECTION_LABELS = {
 
 export function describeTiltDirection(axis: TiltAxis, angleDeg: number): string {
   if (roundToDecimals(angleDeg, 1) === 0) return 'Level';
-  return DIRECTION_LABELS[axis][angleDeg > 0 ? 'positive' : 'negative'];
+  return DIRECTION_LABELS[axis][getTiltDirection(angleDeg)];
 }
 
 /**

@@ -1,5 +1,4 @@
 import type { LogEpisode, LoggedPosition, SessionDetail } from '../logging/logTypes';
-import type { Coordinates } from '../position/geodesy';
 import type { TiltAngles } from '../tilt/tiltState';
 
 /** A screen reader crosses the whole graph in at most this many steps. */
@@ -24,12 +23,6 @@ export function listMoments({
   return [...episodes.map(getEpisodeMoment), ...graphSegments.flat()].sort(
     (first, second) => first.timeMs - second.timeMs,
   );
-}
-
-export function hasPosition<Value extends LoggedPosition>(
-  value: Value,
-): value is Value & Coordinates {
-  return value.lat !== null && value.lon !== null;
 }
 
 /** Returns the first of `moments` with the highest score. */
