@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 
 import { createMp3Bytes } from '../../dev/fakes/fakeAlarmPlayer';
+import { holdRoll } from '../support/holdRoll';
 import { renderApp, type RenderedApp } from '../support/renderApp';
 
 const HORN_BYTES = createMp3Bytes('horn');
@@ -25,11 +26,6 @@ function getSavedConfigs(app: RenderedApp) {
 async function pickSound(app: RenderedApp, name: string, bytes: Uint8Array<ArrayBuffer>) {
   app.services.fileExchange.queueDocument(name, bytes);
   await app.pressControl('Pick mp3');
-}
-
-async function holdRoll(app: RenderedApp, rollDeg: number, durationMs: number) {
-  app.simulator.setPose({ rollDeg });
-  await app.advanceTime(durationMs);
 }
 
 async function triggerAlarm(app: RenderedApp) {

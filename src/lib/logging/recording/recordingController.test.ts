@@ -1,3 +1,4 @@
+import { holdRoll } from '../../../../tests/support/holdRoll';
 import { startLogApp, startRecordingApp } from '../../../../tests/support/startLogApp';
 
 async function stopAndRead(app) {
@@ -5,11 +6,6 @@ async function stopAndRead(app) {
   const [records] = await app.readLog();
   const offsetsMs = records.samples.map(({ timeMs }) => timeMs - records.session.startedAtMs);
   return { ...records, offsetsMs };
-}
-
-async function holdRoll(app, rollDeg, durationMs) {
-  app.simulator.setPose({ rollDeg });
-  await app.advanceTime(durationMs);
 }
 
 describe('sampling', () => {
