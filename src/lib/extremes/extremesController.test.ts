@@ -1,4 +1,6 @@
 import { createFakeKeyValueStorage } from '../../../dev/fakes/fakeKeyValueStorage';
+import { PARKED_CONTROLS } from '../../../dev/simulator/simulatorControls';
+import { holdRoll } from '../../../tests/support/holdRoll';
 import { startTiltHarness } from '../../../tests/support/startTiltHarness';
 import { loadAppStores } from '../runtime/appStores';
 
@@ -30,6 +32,22 @@ it('writes nothing to storage for readings inside the extremes', async () => {
   const setItem = jest.spyOn(app.services.keyValueStorage, 'setItem');
   await app.moveVehicle({ pitchDeg: 10, rollDeg: 10 });
   expect(setItem).not.toHaveBeenCalled();
+});
+
+it('writes to storage at most twice a second while a lean grows', async () => {
+  const app = await startAfterDrive();
+  const setItem = jest.spyOn(app.services.keyValueStorage, 'setItem');
+  app.simulator.playScenario((timeSec) => ({ ...PARKED_CONTROLS.pose, rollDeg: 18 + 3 * timeSec }));
+  await app.advanceTime(5000);
+  expect(setItem.mock.calls.length).toBeLessThanOrEqual(10);
+});
+
+it('stores a growing peak when the app enters the background', async () => {
+  const app = await startAfterDrive();
+  await holdRoll(app, 40, 500);
+  app.services.lifecycle.setState('background');
+  const reloadedStores = await loadAppStores(app.services.keyValueStorage);
+  expect(reloadedStores.extremes.getState().maxRoll).toBeGreaterThan(35);
 });
 
 it('starts from the current reading after a reset', async () => {

@@ -1,9 +1,11 @@
 import type { AppServices } from '../../services/AppServices';
 import { startAlarmController, type AlarmController } from '../alarms/alarmController';
 import { startDisplayController, type DisplayController } from '../display/displayController';
+import { EXTREMES_STORE } from '../extremes/extremesState';
 import { startLoggingController, type LoggingController } from '../logging/loggingController';
 import { startMonitoringController } from '../monitoring/monitoringController';
 import { startPositionController, type PositionController } from '../position/positionController';
+import { startDeferredStorage } from '../storage/deferredStorage';
 import { startTiltController, type TiltController } from '../tilt/tiltController';
 import { startTripController, type TripController } from '../trip/tripController';
 import { loadAppStores, type AppStores } from './appStores';
@@ -28,7 +30,9 @@ export interface AppRuntime {
 }
 
 export async function startAppRuntime(services: AppServices): Promise<AppRuntime> {
-  const stores = await loadAppStores(services.keyValueStorage);
+  // The extremes change with every reading while a lean grows.
+  const storage = startDeferredStorage(services, EXTREMES_STORE.storageKey);
+  const stores = await loadAppStores(storage);
   // A store calls its listeners in subscription order. For each reading, monitoring is therefore
   // decided before the alarms are evaluated, and the alarms before the reading is logged.
   const controllers = {
@@ -46,6 +50,7 @@ export async function startAppRuntime(services: AppServices): Promise<AppRuntime
     controllers,
     dispose() {
       for (const controller of Object.values(controllers)) controller.dispose();
+      storage.dispose();
     },
   };
 }
