@@ -1,3 +1,4 @@
+import type { TiltAxis } from '../tilt/tiltState';
 import { getTiltDirection, type TiltDirection } from './alarmSettings';
 import type { AlarmLevel, AlarmState } from './alarmState';
 
@@ -5,17 +6,18 @@ import type { AlarmLevel, AlarmState } from './alarmState';
 const INVERTED_ANGLE_DEG = 90;
 
 /** One excursion of roll or pitch, from reaching a danger limit until it falls below warning. */
-export type AlarmEpisode =
+type AlarmEpisode =
   | { phase: 'idle' }
   | { phase: 'delayed'; dangerStartMs: number }
   | { phase: 'sounding'; direction: TiltDirection }
   | { phase: 'muted'; direction: TiltDirection };
 
-export const IDLE_EPISODE: AlarmEpisode = { phase: 'idle' };
+type AlarmEpisodes = Record<TiltAxis, AlarmEpisode>;
 
-interface EpisodeInput {
-  level: AlarmLevel;
-  angleDeg: number;
+const IDLE_EPISODE: AlarmEpisode = { phase: 'idle' };
+export const IDLE_EPISODES: AlarmEpisodes = { roll: IDLE_EPISODE, pitch: IDLE_EPISODE };
+
+interface EpisodeConditions {
   isMonitoring: boolean;
   nowMs: number;
   delayMs: number;
@@ -25,8 +27,12 @@ function hasChangedSide(direction: TiltDirection, angleDeg: number): boolean {
   return getTiltDirection(angleDeg) !== direction && Math.abs(angleDeg) <= INVERTED_ANGLE_DEG;
 }
 
-export function updateEpisode(episode: AlarmEpisode, input: EpisodeInput): AlarmEpisode {
-  const { level, angleDeg, isMonitoring, nowMs, delayMs } = input;
+export function updateEpisode(
+  episode: AlarmEpisode,
+  level: AlarmLevel,
+  angleDeg: number,
+  { isMonitoring, nowMs, delayMs }: EpisodeConditions,
+): AlarmEpisode {
   if (level === 'ok') return IDLE_EPISODE;
   // Mute outlasts a visit to a screen without monitoring, but the other side is a new danger.
   if (episode.phase === 'muted' && !hasChangedSide(episode.direction, angleDeg)) return episode;
@@ -45,15 +51,17 @@ export function muteEpisode(episode: AlarmEpisode): AlarmEpisode {
   return episode.phase === 'sounding' ? { ...episode, phase: 'muted' } : episode;
 }
 
-export function getSoundState(episodes: readonly AlarmEpisode[]): AlarmState['sound'] {
-  if (episodes.some(({ phase }) => phase === 'sounding')) return 'playing';
-  return episodes.some(({ phase }) => phase === 'muted') ? 'muted' : 'silent';
+export function getSoundState({ roll, pitch }: AlarmEpisodes): AlarmState['sound'] {
+  if (roll.phase === 'sounding' || pitch.phase === 'sounding') return 'playing';
+  return roll.phase === 'muted' || pitch.phase === 'muted' ? 'muted' : 'silent';
+}
+
+function getDelayStartMs(episode: AlarmEpisode): number {
+  return episode.phase === 'delayed' ? episode.dangerStartMs : Infinity;
 }
 
 /** Returns the time at which the first delay ends, or null if no episode is in its delay. */
-export function findDelayEndMs(episodes: readonly AlarmEpisode[], delayMs: number): number | null {
-  const endTimesMs = episodes
-    .filter((episode) => episode.phase === 'delayed')
-    .map(({ dangerStartMs }) => dangerStartMs + delayMs);
-  return endTimesMs.length === 0 ? null : Math.min(...endTimesMs);
+export function findDelayEndMs({ roll, pitch }: AlarmEpisodes, delayMs: number): number | null {
+  const startMs = Math.min(getDelayStartMs(roll), getDelayStartMs(pitch));
+  return startMs === Infinity ? null : startMs + delayMs;
 }

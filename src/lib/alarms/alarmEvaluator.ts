@@ -1,20 +1,17 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { AppServices } from '../../services/AppServices';
 import type { Unsubscribe } from '../../services/types';
 import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
-import { getAxisAngleDeg, type TiltAngles, type TiltAxis } from '../tilt/tiltState';
+import type { TiltAngles } from '../tilt/tiltState';
 import {
   findDelayEndMs,
   getSoundState,
-  IDLE_EPISODE,
+  IDLE_EPISODES,
   muteEpisode,
   updateEpisode,
-  type AlarmEpisode,
 } from './alarmEpisode';
-import { computeAlarmLevel } from './alarmLevel';
+import { computeAlarmLevels } from './alarmLevel';
 import { INITIAL_ALARM_STATE } from './alarmState';
 
 export interface AlarmEvaluator extends Controller {
@@ -22,24 +19,22 @@ export interface AlarmEvaluator extends Controller {
   muteAlarm: () => void;
 }
 
-function mapAxes<Value>(getValue: (axis: TiltAxis) => Value): Record<TiltAxis, Value> {
-  return { roll: getValue('roll'), pitch: getValue('pitch') };
-}
-
 /** Turns tilt readings into the levels and the sound state of the alarms store. */
 export function startAlarmEvaluator(
   { clock, lifecycle }: Pick<AppServices, 'clock' | 'lifecycle'>,
   stores: Pick<AppStores, 'alarms' | 'monitoring' | 'settings' | 'tilt'>,
 ): AlarmEvaluator {
-  let episodes = mapAxes<AlarmEpisode>(() => IDLE_EPISODE);
+  let episodes = IDLE_EPISODES;
   // Still evaluated while the sensor is stalled: a missing reading is no evidence of recovery.
   let lastReading: TiltAngles | null = null;
+  let scheduledDelayEndMs: number | null = null;
   let cancelDelayTimer: Unsubscribe | undefined;
 
   function publishState(levels = stores.alarms.getState().levels): void {
-    const sound = getSoundState(Object.values(episodes));
+    const sound = getSoundState(episodes);
     const state = stores.alarms.getState();
-    if (sound === state.sound && shallow(levels, state.levels)) return;
+    const hasSameLevels = levels.roll === state.levels.roll && levels.pitch === state.levels.pitch;
+    if (sound === state.sound && hasSameLevels) return;
     stores.alarms.setState({
       levels,
       sound,
@@ -48,33 +43,41 @@ export function startAlarmEvaluator(
   }
 
   function evaluateAlarms(): void {
-    cancelDelayTimer?.();
     const reading = stores.tilt.getState().reading ?? lastReading;
     if (reading === null || lifecycle.getState() === 'background') return;
     lastReading = reading;
     const { alarms: settings } = stores.settings.getState();
-    const { isMonitoring } = stores.monitoring.getState();
-    const nowMs = clock.getMonotonicMs();
-    const delayMs = Math.round(settings.delaySec * 1000);
+    const levels = computeAlarmLevels(settings, reading);
+    const conditions = {
+      isMonitoring: stores.monitoring.getState().isMonitoring,
+      nowMs: clock.getMonotonicMs(),
+      delayMs: Math.round(settings.delaySec * 1000),
+    };
+    episodes = {
+      roll: updateEpisode(episodes.roll, levels.roll, reading.rollDeg, conditions),
+      pitch: updateEpisode(episodes.pitch, levels.pitch, reading.pitchDeg, conditions),
+    };
+    scheduleDelayEnd(findDelayEndMs(episodes, conditions.delayMs));
+    publishState(levels);
+  }
 
-    const inputs = mapAxes((axis) => {
-      const angleDeg = getAxisAngleDeg(reading, axis);
-      const level = computeAlarmLevel(settings, axis, angleDeg);
-      return { level, angleDeg, isMonitoring, nowMs, delayMs };
-    });
-    episodes = mapAxes((axis) => updateEpisode(episodes[axis], inputs[axis]));
-
-    // The delay must also end when no further reading arrives.
-    const delayEndMs = findDelayEndMs(Object.values(episodes), delayMs);
-    if (delayEndMs !== null)
-      cancelDelayTimer = clock.startTimeout(evaluateAlarms, delayEndMs - nowMs);
-    publishState(mapAxes((axis) => inputs[axis].level));
+  /** A timer ends the delay when no further reading arrives. A null `delayEndMs` cancels it. */
+  function scheduleDelayEnd(delayEndMs: number | null): void {
+    if (delayEndMs === scheduledDelayEndMs) return;
+    cancelDelayTimer?.();
+    scheduledDelayEndMs = delayEndMs;
+    if (delayEndMs === null) return;
+    cancelDelayTimer = clock.startTimeout(() => {
+      // A timer can fire just before `delayEndMs`. The evaluation must then schedule another.
+      scheduledDelayEndMs = null;
+      evaluateAlarms();
+    }, delayEndMs - clock.getMonotonicMs());
   }
 
   /** The vehicle moves unobserved in the background, so no reading or Mute is carried across it. */
   function resetEpisodes(): void {
     lastReading = null;
-    episodes = mapAxes(() => IDLE_EPISODE);
+    episodes = IDLE_EPISODES;
     publishState(INITIAL_ALARM_STATE.levels);
   }
 
@@ -89,7 +92,7 @@ export function startAlarmEvaluator(
 
   return {
     muteAlarm() {
-      episodes = mapAxes((axis) => muteEpisode(episodes[axis]));
+      episodes = { roll: muteEpisode(episodes.roll), pitch: muteEpisode(episodes.pitch) };
       publishState();
     },
     dispose() {

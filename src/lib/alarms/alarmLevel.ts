@@ -1,7 +1,7 @@
 import { roundToDecimals } from '../../utils/math';
-import type { TiltAxis } from '../tilt/tiltState';
+import type { TiltAngles, TiltAxis } from '../tilt/tiltState';
 import { getEnabledAlarmConfig, getTiltDirection, type AlarmSettings } from './alarmSettings';
-import type { AlarmLevel } from './alarmState';
+import type { AlarmLevel, AlarmState } from './alarmState';
 
 /** Angles are compared at the precision of the gauge, so "25.0°" has always reached a 25° limit. */
 export const LIMIT_DECIMAL_COUNT = 1;
@@ -17,4 +17,14 @@ export function computeAlarmLevel(
   const magnitudeDeg = roundToDecimals(Math.abs(angleDeg), LIMIT_DECIMAL_COUNT);
   if (magnitudeDeg >= config.dangerDeg) return 'danger';
   return magnitudeDeg >= config.warningDeg ? 'warning' : 'ok';
+}
+
+export function computeAlarmLevels(
+  settings: AlarmSettings,
+  { pitchDeg, rollDeg }: TiltAngles,
+): AlarmState['levels'] {
+  return {
+    roll: computeAlarmLevel(settings, 'roll', rollDeg),
+    pitch: computeAlarmLevel(settings, 'pitch', pitchDeg),
+  };
 }

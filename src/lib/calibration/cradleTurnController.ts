@@ -6,7 +6,7 @@ import { dismissNotice, showNotice, type Notice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import type { TiltState } from '../tilt/tiltState';
-import { getActiveCalibration } from './activeMount';
+import { createActiveMountGetter } from './activeMount';
 import {
   classifyCradleTurn,
   classifyUncalibratedTurn,
@@ -38,6 +38,7 @@ export function startCradleTurnController(
   stores: Pick<AppStores, 'notices' | 'settings' | 'tilt'>,
   extremes: Pick<ExtremesController, 'discardExtremesSinceRest'>,
 ): Controller {
+  const getActiveMount = createActiveMountGetter(stores);
   let currentTurn: CradleTurn = 'none';
   let cancelConfirmation: Unsubscribe | null = null;
 
@@ -45,7 +46,7 @@ export function startCradleTurnController(
     if (deviceVectors === null) return 'none';
     const isReclineKnown = stores.settings.getState().calibration !== null || activeMode === 'flat';
     const classifyTurn = isReclineKnown ? classifyCradleTurn : classifyUncalibratedTurn;
-    return classifyTurn(getActiveCalibration(stores), deviceVectors.up, screenOrientation);
+    return classifyTurn(getActiveMount().calibration, deviceVectors.up, screenOrientation);
   }
 
   function confirmTurn(): void {
@@ -66,7 +67,7 @@ export function startCradleTurnController(
   }
 
   function handleTiltChange(tilt: TiltState): void {
-    if (tilt.screenOrientation === getActiveCalibration(stores).screenOrientation) {
+    if (tilt.screenOrientation === getActiveMount().calibration.screenOrientation) {
       dismissNotice(stores.notices, SCREEN_TURNED_NOTICE.id);
     }
     const turn = detectTurn(tilt);

@@ -3,10 +3,10 @@ import type { VectorSample } from '../../services/MotionSource';
 import type { Vector3 } from '../../services/types';
 import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { computeMeanVector } from '../../utils/vectors';
+import { createWatchdog } from '../../utils/watchdog';
 import { getReliableSpeedMps } from '../position/fixAccuracy';
 import type { AppStores } from '../runtime/appStores';
-import { startStallWatchdog } from '../tilt/stallWatchdog';
-import { SENSOR_INTERVAL_MS } from '../tilt/tiltState';
+import { SENSOR_INTERVAL_MS, STALL_TIMEOUT_MS } from '../tilt/tiltState';
 import { isValidUpSample } from '../tilt/upVectorSource';
 import { isPhoneStill } from './stillness';
 
@@ -63,9 +63,12 @@ export function startLevelMeasurement(
     resolveResult(finalResult);
   }
 
-  const watchdog = startStallWatchdog(clock, () => finishMeasurement({ outcome: 'noReading' }));
+  const watchdog = createWatchdog(clock, STALL_TIMEOUT_MS, () =>
+    finishMeasurement({ outcome: 'noReading' }),
+  );
+  watchdog.restartTimeout();
   const unsubscribe = combineSubscriptions([
-    watchdog.dispose,
+    watchdog.cancelTimeout,
     motion.subscribeAccelerometer(SENSOR_INTERVAL_MS, addSample),
     lifecycle.subscribe((state) => {
       if (state === 'background') finishMeasurement({ outcome: 'noReading' });

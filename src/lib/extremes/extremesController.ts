@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { AppServices } from '../../services/AppServices';
 import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import type { AppStores } from '../runtime/appStores';
@@ -26,7 +24,7 @@ export function startExtremesController(
     const extremes = stores.extremes.getState();
     const { isMonitoring } = stores.monitoring.getState();
     const nextExtremes = isMonitoring ? extendExtremes(extremes, reading) : extremes;
-    if (!shallow(extremes, nextExtremes)) stores.extremes.setState(nextExtremes);
+    if (nextExtremes !== extremes) stores.extremes.setState(nextExtremes);
     if (detectRest(reading, clock.getMonotonicMs())) extremesAtRest = nextExtremes;
   }
 

@@ -1,4 +1,4 @@
-import { computeAlarmLevel } from '../alarms/alarmLevel';
+import { computeAlarmLevels } from '../alarms/alarmLevel';
 import type { AlarmSettings } from '../alarms/alarmSettings';
 import type { TiltAngles } from '../tilt/tiltState';
 import type { FocusedScreen } from './monitoringState';
@@ -20,8 +20,6 @@ export function shouldMonitorTilt(conditions: MonitoringConditions): boolean {
 }
 
 export function isUnderDangerLimits(settings: AlarmSettings, reading: TiltAngles): boolean {
-  return (
-    computeAlarmLevel(settings, 'roll', reading.rollDeg) !== 'danger' &&
-    computeAlarmLevel(settings, 'pitch', reading.pitchDeg) !== 'danger'
-  );
+  const levels = computeAlarmLevels(settings, reading);
+  return levels.roll !== 'danger' && levels.pitch !== 'danger';
 }

@@ -1,4 +1,5 @@
-import { computeEarthField, isFieldPlausible } from './earthField';
+import { createTestFix } from '../../../tests/support/createTestFix';
+import { computeEarthField, createEarthFieldGetter, isFieldPlausible } from './earthField';
 
 const EPOCH_MS = Date.parse('2027-01-09T00:00:00Z');
 
@@ -14,6 +15,19 @@ describe('computeEarthField', () => {
     const westField = computeEarthField({ lat: -16.8, lon: 179.999 }, EPOCH_MS);
     const eastField = computeEarthField({ lat: -16.8, lon: -179.999 }, EPOCH_MS);
     expect(eastField.declinationDeg).toBeCloseTo(westField.declinationDeg, 1);
+  });
+});
+
+describe('createEarthFieldGetter', () => {
+  it.each([
+    [1900, 0],
+    [2100, 2100],
+  ])('after a move of %d m returns the field at %d m', (eastM, expectedEastM) => {
+    const getEarthField = createEarthFieldGetter();
+    getEarthField(createTestFix(), EPOCH_MS);
+    expect(getEarthField(createTestFix({ eastM }), EPOCH_MS)).toEqual(
+      computeEarthField(createTestFix({ eastM: expectedEastM }), EPOCH_MS),
+    );
   });
 });
 

@@ -4,7 +4,7 @@ import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { dismissNotice, showNotice, type Notice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
-import { computeEarthField, type EarthField } from './earthField';
+import { createEarthFieldGetter, type EarthField } from './earthField';
 import { computeHeading } from './heading';
 import { INITIAL_MAGNETIC_COMPASS, updateMagneticCompass } from './magneticCompass';
 import { setPositionField } from './positionState';
@@ -26,6 +26,7 @@ export function startHeadingController(
   stores: Pick<AppStores, 'notices' | 'position' | 'settings' | 'tilt'>,
 ): Controller {
   const { notices, position, settings, tilt } = stores;
+  const getEarthField = createEarthFieldGetter();
   let compass = INITIAL_MAGNETIC_COMPASS;
   /** Kept when the fix is lost, so that the heading does not jump by the declination in a canyon. */
   let earthField: EarthField | null = null;
@@ -74,7 +75,7 @@ export function startHeadingController(
     position.subscribe(({ fix, hasMagnetometer }, previous) => {
       if (hasMagnetometer !== previous.hasMagnetometer) updateSubscription();
       if (fix === previous.fix) return;
-      if (fix !== null) earthField = computeEarthField(fix, services.clock.getEpochMs());
+      if (fix !== null) earthField = getEarthField(fix, services.clock.getEpochMs());
       publishHeading();
     }),
   ]);

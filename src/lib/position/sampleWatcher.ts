@@ -1,5 +1,6 @@
 import type { AppServices } from '../../services/AppServices';
 import type { Unsubscribe } from '../../services/types';
+import { createWatchdog } from '../../utils/watchdog';
 import type { Controller } from '../runtime/Controller';
 
 interface SampleWatcherOptions<Sample> {
@@ -26,18 +27,17 @@ export function startSampleWatcher<Sample>(
   let isEnabled = false;
   let latestSample: Sample | null = null;
   let unsubscribeSensor: Unsubscribe | null = null;
-  let cancelTimeout: Unsubscribe | null = null;
+  const watchdog = createWatchdog(clock, timeoutMs, clearSample);
 
   function setSample(sample: Sample): void {
-    cancelTimeout?.();
-    cancelTimeout = clock.startTimeout(clearSample, timeoutMs);
+    watchdog.restartTimeout();
     latestSample = sample;
     onChange(sample);
   }
 
   function clearSample(): void {
     if (latestSample === null) return;
-    cancelTimeout?.();
+    watchdog.cancelTimeout();
     latestSample = null;
     onChange(null);
   }
@@ -62,7 +62,7 @@ export function startSampleWatcher<Sample>(
     dispose() {
       unsubscribeLifecycle();
       unsubscribeSensor?.();
-      cancelTimeout?.();
+      watchdog.cancelTimeout();
     },
   };
 }

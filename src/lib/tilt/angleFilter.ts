@@ -7,14 +7,11 @@ const SPIKE_COUNT_TO_ACCEPT = 3;
 
 type AngleFilterSettings = Pick<Settings, 'sensitivity' | 'spikeReduction' | 'spikeThresholdDeg'>;
 
-interface SpikeFilterState {
+/** Spike reduction and smoothing for one axis. */
+export interface AngleFilterState {
   /** The newest angle that was not dropped as a spike. */
   acceptedDeg: number;
   consecutiveSpikeCount: number;
-}
-
-/** Spike reduction and smoothing for one axis. */
-export interface AngleFilterState extends SpikeFilterState {
   smoothedDeg: number;
 }
 
@@ -43,25 +40,15 @@ export function advanceAngleFilter(
   }
   const thresholdDeg = settings.spikeReduction ? settings.spikeThresholdDeg : Infinity;
   const smoothingFactor = computeSmoothingFactor(settings.sensitivity);
-  let nextState = state;
+  let { acceptedDeg, consecutiveSpikeCount, smoothedDeg } = state;
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    const spikeState = filterSpike(nextState, angleDeg, thresholdDeg);
-    const smoothedDeg = smoothAngle(nextState.smoothedDeg, spikeState.acceptedDeg, smoothingFactor);
-    nextState = { ...spikeState, smoothedDeg };
+    const isSpike = Math.abs(wrapSignedDeg(angleDeg - acceptedDeg)) > thresholdDeg;
+    // Accepting a spike does not reset the count, so a fast rollover is delayed only once.
+    consecutiveSpikeCount = isSpike ? consecutiveSpikeCount + 1 : 0;
+    if (!isSpike || consecutiveSpikeCount >= SPIKE_COUNT_TO_ACCEPT) acceptedDeg = angleDeg;
+    smoothedDeg = smoothAngle(smoothedDeg, acceptedDeg, smoothingFactor);
   }
-  return nextState;
-}
-
-function filterSpike(
-  state: SpikeFilterState,
-  angleDeg: number,
-  thresholdDeg: number,
-): SpikeFilterState {
-  const isSpike = Math.abs(wrapSignedDeg(angleDeg - state.acceptedDeg)) > thresholdDeg;
-  // Accepting a spike does not reset the count, so a fast rollover is delayed only once.
-  const consecutiveSpikeCount = isSpike ? state.consecutiveSpikeCount + 1 : 0;
-  const isDropped = isSpike && consecutiveSpikeCount < SPIKE_COUNT_TO_ACCEPT;
-  return { acceptedDeg: isDropped ? state.acceptedDeg : angleDeg, consecutiveSpikeCount };
+  return { acceptedDeg, consecutiveSpikeCount, smoothedDeg };
 }
 
 function smoothAngle(smoothedDeg: number, angleDeg: number, smoothingFactor: number): number {

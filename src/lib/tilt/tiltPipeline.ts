@@ -1,14 +1,14 @@
 import type { AppServices } from '../../services/AppServices';
 import type { Vector3 } from '../../services/types';
-import { getActiveCalibration, getActiveMountFrame } from '../calibration/activeMount';
+import { createWatchdog } from '../../utils/watchdog';
+import { createActiveMountGetter } from '../calibration/activeMount';
 import { toVehicleFrame } from '../calibration/mountFrame';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import { advanceAngleFilter, type AngleFilterState } from './angleFilter';
 import { subscribeCorrectedUpVector } from './correctedUpVectorSource';
-import { startStallWatchdog } from './stallWatchdog';
 import { computeTiltAngles, getRollSign } from './tiltAngles';
-import type { TiltMode } from './tiltState';
+import { STALL_TIMEOUT_MS, type TiltMode } from './tiltState';
 import { subscribeUpVector } from './upVectorSource';
 
 interface TiltPipelineOptions {
@@ -22,16 +22,19 @@ export function startTiltPipeline(
   stores: Pick<AppStores, 'position' | 'settings' | 'tilt'>,
   { mode, usesMotionCorrection }: TiltPipelineOptions,
 ): Controller {
+  const getActiveMount = createActiveMountGetter(stores);
+  const watchdog = createWatchdog(clock, STALL_TIMEOUT_MS, publishStall);
   let pitchFilter: AngleFilterState | null = null;
   let rollFilter: AngleFilterState | null = null;
 
   function publishReading(up: Vector3, stepCount: number): void {
-    watchdog.restartTimeout();
     const settings = stores.settings.getState();
-    const frame = getActiveMountFrame(stores);
-    const angles = computeTiltAngles(toVehicleFrame(frame, up), getActiveCalibration(stores));
+    const { calibration, frame } = getActiveMount();
+    const angles = computeTiltAngles(toVehicleFrame(frame, up), calibration);
     pitchFilter = advanceAngleFilter(pitchFilter, angles.pitchDeg, stepCount, settings);
     rollFilter = advanceAngleFilter(rollFilter, angles.rollDeg, stepCount, settings);
+    // Restarted only now, so that an exception above ends in a stall and not in a frozen reading.
+    watchdog.restartTimeout();
     stores.tilt.setState({
       status: 'live',
       reading: {
@@ -48,14 +51,14 @@ export function startTiltPipeline(
     stores.tilt.setState({ status: 'stalled', reading: null, deviceVectors: null });
   }
 
-  const watchdog = startStallWatchdog(clock, publishStall);
+  watchdog.restartTimeout();
   const unsubscribe = usesMotionCorrection
     ? subscribeCorrectedUpVector(motion, stores, publishReading)
     : subscribeUpVector(motion, mode, publishReading);
   return {
     dispose() {
       unsubscribe();
-      watchdog.dispose();
+      watchdog.cancelTimeout();
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { MotionSource, VectorSample } from '../../services/MotionSource';
 import type { Unsubscribe, Vector3 } from '../../services/types';
-import { computeMeanVector, isFiniteVector, normalizeVector } from '../../utils/vectors';
+import { computeDotProduct, computeMeanVector, normalizeVector } from '../../utils/vectors';
 import { createStepCounter } from './stepCounter';
 import { SENSOR_INTERVAL_MS, TILT_STEP_MS, type TiltMode } from './tiltState';
 
@@ -9,7 +9,8 @@ export type UpVectorListener = (up: Vector3, stepCount: number) => void;
 
 /** A zero vector has no direction, and would otherwise read as level. */
 export function isValidUpSample({ timestampSec, vector }: VectorSample): boolean {
-  return Number.isFinite(timestampSec) && isFiniteVector(vector) && Math.hypot(...vector) > 0;
+  const squaredLength = computeDotProduct(vector, vector);
+  return Number.isFinite(timestampSec) && Number.isFinite(squaredLength) && squaredLength > 0;
 }
 
 /** Subscribes to the sensor of `mode`, and reports the mean direction of each step's samples. */
@@ -22,10 +23,11 @@ export function subscribeUpVector(
   let stepSamples: VectorSample[] = [];
   return subscribeModeSensor(motion, mode, (sample) => {
     if (!isValidUpSample(sample)) return;
-    stepSamples = [...stepSamples.filter((earlier) => isWithinStep(earlier, sample)), sample];
+    stepSamples.push(sample);
     const stepCount = countDueSteps(sample.timestampSec);
     if (stepCount === 0) return;
-    const up = normalizeVector(computeMeanVector(stepSamples.map(({ vector }) => vector)));
+    const recentSamples = stepSamples.filter((earlier) => isWithinStep(earlier, sample));
+    const up = normalizeVector(computeMeanVector(recentSamples.map(({ vector }) => vector)));
     stepSamples = [];
     listener(up, stepCount);
   });
