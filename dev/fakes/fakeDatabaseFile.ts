@@ -9,6 +9,8 @@ import { withDatabaseFaults, type DatabaseFaults } from './withDatabaseFaults';
 export interface FakeDatabaseFile {
   openDatabase: OpenSqlDatabase;
   faults: DatabaseFaults;
+  /** Fails every later statement of the open connection, as if its process had been killed. */
+  dropConnection: () => void;
   /** Lets the file grow by `pageCount` pages of 4 KiB; SQLite then reports a full disk itself. */
   setFreePageCount: (pageCount: number) => Promise<void>;
   /** Runs SQL directly on the file, ignoring `faults`. */
@@ -75,6 +77,9 @@ export function createFakeDatabaseFile(): FakeDatabaseFile {
   const fake: FakeDatabaseFile = {
     faults: { isFull: false, failsToOpen: false },
     openDatabase: withDatabaseFaults(openConnection, () => fake.faults),
+    dropConnection() {
+      currentConnection = null;
+    },
     queryRows: async (sql, parameters) => queryRows(await getDatabase(), sql, parameters),
     async setFreePageCount(pageCount) {
       const [row] = await fake.queryRows<{ page_count: number }>('PRAGMA page_count');

@@ -21,6 +21,8 @@ export interface HeadlessApp extends AppRuntime {
   services: FakeServices;
   simulator: Simulator;
   advanceTime: (durationMs: number) => Promise<void>;
+  /** Ends the app as the system does. Unlike `dispose`, it allows no further write to the log. */
+  killProcess: () => void;
 }
 
 /** Starts the whole app without its user interface, on a fake phone in a simulated vehicle. */
@@ -30,6 +32,12 @@ export async function startHeadlessApp(options: LaunchOptions = {}): Promise<Hea
   const simulator = startSimulator(services, options.controls);
   const runtime = await startAppRuntime(services);
   await flushPromises();
+
+  function dispose(): void {
+    runtime.dispose();
+    simulator.dispose();
+  }
+
   return {
     ...runtime,
     services,
@@ -41,9 +49,10 @@ export async function startHeadlessApp(options: LaunchOptions = {}): Promise<Hea
         await flushPromises();
       }
     },
-    dispose() {
-      runtime.dispose();
-      simulator.dispose();
+    dispose,
+    killProcess() {
+      services.databaseFile.dropConnection();
+      dispose();
     },
   };
 }

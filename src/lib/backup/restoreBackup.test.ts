@@ -103,7 +103,9 @@ describe('an unfinished restore', () => {
 
   it('changes nothing when the app is killed', async () => {
     const app = await startWithRuns(PARTIAL_RUN);
-    await app.restoreFile(backup, { onProgress: (fraction) => fraction === 1 && app.dispose() });
+    await app.restoreFile(backup, {
+      onProgress: (fraction) => fraction === 1 && app.killProcess(),
+    });
     await expectUnchangedLog(await startLogApp({ services: app.services }));
   });
 

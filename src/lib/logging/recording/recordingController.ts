@@ -70,21 +70,22 @@ export function startRecordingController(
     runTick();
   }
 
+  function stopRecording(): void {
+    recording?.writer.close();
+    endRecording();
+  }
+
   const unsubscribeFromLifecycle = services.lifecycle.subscribe((state) => {
     if (state !== 'active') recording?.writer.flush();
   });
 
   return {
     startRecording,
-    stopRecording() {
-      recording?.writer.close();
-      endRecording();
-    },
+    stopRecording,
     flushRecording: () => recording?.writer.flush(),
     dispose() {
       unsubscribeFromLifecycle();
-      cancelTick?.();
-      recording?.capture.dispose();
+      stopRecording();
     },
   };
 }

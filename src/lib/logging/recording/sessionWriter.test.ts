@@ -2,7 +2,7 @@ import { startLogApp, startRecordingApp } from '../../../../tests/support/startL
 
 /** Ends the app without a stop, and returns the newest session of the next launch. */
 async function killAndRead(app) {
-  app.dispose();
+  app.killProcess();
   const relaunchedApp = await startLogApp({ services: app.services });
   return (await relaunchedApp.readLog())[0];
 }
@@ -44,6 +44,17 @@ describe('a killed app', () => {
     app.services.lifecycle.setState(state);
     await app.advanceTime(0);
     expect((await killAndRead(app)).samples).toHaveLength(3);
+  });
+});
+
+describe('a disposed runtime', () => {
+  it('saves the samples since the last write', async () => {
+    const app = await startRecordingApp();
+    await app.advanceTime(2500);
+    app.dispose();
+    await app.advanceTime(0);
+    const relaunchedApp = await startLogApp({ services: app.services });
+    expect((await relaunchedApp.readLog())[0].samples).toHaveLength(3);
   });
 });
 
