@@ -20,5 +20,6 @@ export async function loadHostServices(): Promise<AppServices> {
     fileStorage: await loadBrowserFileStorage(temporaryFiles),
     haptics: createFakeHaptics(),
     screenControl: createFakeScreenControl(),
+    system: { ...deviceServices.system, logError: console.error },
   };
 }

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './types';
+
 /** One-call operating system features that need no service of their own. */
 export interface SystemBridge {
   appVersion: string;
@@ -7,6 +9,10 @@ export interface SystemBridge {
   /** Speaks `message` if a screen reader is running. */
   announceMessage: (message: string) => void;
   hideSplashScreen: () => void;
+  /** Writes `error` and its stack to the system log. A development build also displays it. */
+  logError: (error: unknown) => void;
+  /** Passes each uncaught exception to `handleError`, instead of letting it end the process. */
+  interceptUncaughtErrors: (handleError: (error: unknown) => void) => Unsubscribe;
   /** Resolves after pending sensor events and timers have run. Long jobs await it between chunks. */
   yieldToEventLoop: () => Promise<void>;
 }

@@ -10,6 +10,8 @@ import { startTiltController, type TiltController } from '../tilt/tiltController
 import { startTripController, type TripController } from '../trip/tripController';
 import { loadAppStores, type AppStores } from './appStores';
 import type { Controller } from './Controller';
+import { createErrorReporter } from './errorReporter';
+import { isolateListeners } from './isolateListeners';
 
 export interface AppControllers {
   alarms: AlarmController;
@@ -33,6 +35,9 @@ export async function startAppRuntime(services: AppServices): Promise<AppRuntime
   // The extremes change with every reading while a lean grows.
   const storage = startDeferredStorage(services, EXTREMES_STORE.storageKey);
   const stores = await loadAppStores(storage);
+  const reportError = createErrorReporter(services, stores);
+  for (const store of Object.values(stores)) isolateListeners(store, reportError);
+
   // A store calls its listeners in subscription order. For each reading, monitoring is therefore
   // decided before the alarms are evaluated, and the alarms before the reading is logged.
   const controllers = {
@@ -44,12 +49,15 @@ export async function startAppRuntime(services: AppServices): Promise<AppRuntime
     trip: startTripController(services, stores),
     display: startDisplayController(services, stores),
   };
+  const endErrorInterception = services.system.interceptUncaughtErrors(reportError);
+
   return {
     services,
     stores,
     controllers,
     dispose() {
       for (const controller of Object.values(controllers)) controller.dispose();
+      endErrorInterception();
       storage.dispose();
     },
   };
