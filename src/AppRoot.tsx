@@ -1,10 +1,7 @@
 import { ExpoRoot } from 'expo-router';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { RootErrorBoundary } from './components/navigation/RootErrorBoundary';
-import { useAppFonts } from './hooks/useAppFonts';
-import { AppRuntimeContext } from './hooks/useAppRuntime';
-import { useStartedRuntime } from './hooks/useStartedRuntime';
+import { RuntimeProvider } from './components/runtime/RuntimeProvider';
 import type { AppServices } from './services/AppServices';
 
 const ROUTES = require.context('../app', true, /\.tsx$/);
@@ -15,27 +12,11 @@ interface AppRootProps {
   children?: ReactNode;
 }
 
-export function AppRoot(props: AppRootProps): ReactElement {
+export function AppRoot({ services, children }: AppRootProps): ReactElement {
   return (
-    <RootErrorBoundary onError={props.services.system.hideSplashScreen}>
-      <RunningApp {...props} />
-    </RootErrorBoundary>
-  );
-}
-
-function RunningApp({ services, children }: AppRootProps): ReactElement | null {
-  const runtime = useStartedRuntime(services);
-  const isReady = useAppFonts() && runtime !== null;
-
-  useEffect(() => {
-    if (isReady) services.system.hideSplashScreen();
-  }, [isReady, services]);
-
-  if (!isReady) return null;
-  return (
-    <AppRuntimeContext value={runtime}>
+    <RuntimeProvider services={services}>
       <ExpoRoot context={ROUTES} />
       {children}
-    </AppRuntimeContext>
+    </RuntimeProvider>
   );
 }
