@@ -1,10 +1,11 @@
 import { act, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import type { FakeLocationSource } from '../../dev/fakes/fakeLocationSource';
 import { wrapSignedDeg } from '../../src/utils/math';
-import { renderApp } from '../support/renderApp';
+import { emitLayoutEvents, renderApp } from '../support/renderApp';
 
 const DRIVING_POSE = { pitchDeg: 0, rollDeg: 12, headingDeg: 350, speedMps: 10 };
 
@@ -188,4 +189,32 @@ describe('the compass and elevation settings', () => {
       expect(screen.getByRole('radio', { name: fallbackName })).toBeChecked();
     },
   );
+});
+
+describe('the sheet that confirms a reset', () => {
+  const portraitWindow = Dimensions.get('window');
+
+  afterEach(() => act(() => Dimensions.set({ window: portraitWindow })));
+
+  async function renderResetSheet() {
+    const app = await renderDrive();
+    await app.pressControl('Start trip');
+    await app.pressControl('Reset');
+    return app;
+  }
+
+  it('stays open when the screen rotates', async () => {
+    await renderResetSheet();
+    act(() => Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }));
+    emitLayoutEvents({ x: 0, y: 0, width: 740, height: 300 });
+    expect(screen.getByText('Reset this trip?')).toBeOnTheScreen();
+  });
+
+  it('stays open when location services go off', async () => {
+    const app = await renderResetSheet();
+    app.services.location.areServicesEnabled = false;
+    await app.advanceTime(10_000);
+    expect(screen.getByText('Location is off on this phone')).toBeOnTheScreen();
+    expect(screen.getByText('Reset this trip?')).toBeOnTheScreen();
+  });
 });

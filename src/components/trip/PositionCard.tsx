@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useSettings } from '../../hooks/useSettings';
@@ -10,13 +10,14 @@ import type { TripLayout } from './tripLayout';
 
 interface PositionCardProps {
   layout: TripLayout;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function PositionCard({ layout }: PositionCardProps): ReactElement {
+export function PositionCard({ layout, style }: PositionCardProps): ReactElement {
   const hasCompass = useSettings(({ compassSource }) => compassSource !== 'off');
   const isRow = hasCompass && layout.isRoseBesideTiles;
   return (
-    <Card style={(hasCompass || layout.isTwoColumn) && styles.stretchedCard}>
+    <Card style={[(hasCompass || layout.isTwoColumn) && styles.stretchedCard, style]}>
       <View style={[styles.content, isRow && styles.row]}>
         {hasCompass && (
           <CompassPanel roseSize={layout.roseSize} style={isRow && styles.compassInRow} />
