@@ -42,7 +42,7 @@ export function createFakeFileStorage(): FakeFileStorage {
     deleteStoredFile: (fileName) => void fake.files.delete(STORED_DIRECTORY_URI + fileName),
     createTemporaryFile(fileName) {
       const chunks: string[] = [];
-      return {
+      return Promise.resolve({
         uri: fake.addTemporaryFile(fileName, new Uint8Array()),
         writeText(text) {
           assertFreeSpace();
@@ -50,7 +50,7 @@ export function createFakeFileStorage(): FakeFileStorage {
         },
         close: () =>
           void fake.addTemporaryFile(fileName, new TextEncoder().encode(chunks.join(''))),
-      };
+      });
     },
     openTemporaryFile(uri) {
       const bytes = fake.getFileBytes(uri);
@@ -64,7 +64,10 @@ export function createFakeFileStorage(): FakeFileStorage {
         close: () => undefined,
       };
     },
-    deleteTemporaryFile: (uri) => void fake.files.delete(uri),
+    deleteTemporaryFile(uri) {
+      fake.files.delete(uri);
+      return Promise.resolve();
+    },
   };
   return fake;
 }

@@ -27,7 +27,7 @@ export function injectServiceFaults(
         assertFreeSpace();
         await fileStorage.storeFile(sourceUri, fileName);
       },
-      createTemporaryFile(fileName) {
+      async createTemporaryFile(fileName) {
         assertFreeSpace();
         return fileStorage.createTemporaryFile(fileName);
       },

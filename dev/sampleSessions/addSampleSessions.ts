@@ -39,7 +39,7 @@ export async function addSessions(
 ): Promise<void> {
   const name = 'sample-sessions.json';
   const text = JSON.stringify(createBackupObject(runs));
-  const writer = services.fileStorage.createTemporaryFile(name);
+  const writer = await services.fileStorage.createTemporaryFile(name);
   writer.writeText(text);
   writer.close();
   const file = { uri: writer.uri, name, sizeBytes: text.length };

@@ -13,7 +13,8 @@ export interface FileReader {
 
 /**
  * Stored files are permanent and addressed by name, because iOS moves the app's directory on each
- * update. Temporary files (picked files and exports) are addressed by URI.
+ * update. Temporary files (picked files and exports) are addressed by URI. They can be as large as
+ * 1 GB, so they are deleted off the JavaScript thread.
  */
 export interface FileStorage {
   /** Copies the temporary file at `sourceUri` into permanent storage as `fileName`. */
@@ -24,8 +25,8 @@ export interface FileStorage {
   deleteStoredFile: (fileName: string) => void;
 
   /** Creates an empty temporary file, replacing any with the same `fileName`. */
-  createTemporaryFile: (fileName: string) => FileWriter;
+  createTemporaryFile: (fileName: string) => Promise<FileWriter>;
   openTemporaryFile: (uri: string) => FileReader;
   /** Has no effect if the file does not exist. */
-  deleteTemporaryFile: (uri: string) => void;
+  deleteTemporaryFile: (uri: string) => Promise<void>;
 }

@@ -50,8 +50,8 @@ export function createGalleryImages(
     } catch {
       return 'storageFull';
     } finally {
-      fileStorage.deleteTemporaryFile(photo.uri);
-      fileStorage.deleteTemporaryFile(photo.originalUri);
+      await fileStorage.deleteTemporaryFile(photo.uri);
+      await fileStorage.deleteTemporaryFile(photo.originalUri);
     }
     replaceImage(key, fileName);
     return 'imported';

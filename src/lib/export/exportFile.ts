@@ -44,12 +44,12 @@ export async function writeExportFile(
   context: Omit<ExportContext, 'writeText'>,
 ): Promise<ExportedFile> {
   await context.reportProgress(0);
-  const writer = fileStorage.createTemporaryFile(fileName);
+  const writer = await fileStorage.createTemporaryFile(fileName);
   try {
     await writeContents({ ...context, writeText: writer.writeText }).finally(writer.close);
     await context.reportProgress(1);
   } catch (error) {
-    fileStorage.deleteTemporaryFile(writer.uri);
+    await fileStorage.deleteTemporaryFile(writer.uri);
     throw error;
   }
   return { uri: writer.uri, mimeType };

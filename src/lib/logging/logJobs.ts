@@ -55,12 +55,9 @@ export function startLogJobs(
     jobMutex.runExclusive(() => deleteUnreferencedDataSets(database)).catch(() => undefined);
   }
 
-  function discardPickedFile({ uri }: PickedDocument): void {
-    try {
-      fileStorage.deleteTemporaryFile(uri);
-    } catch {
-      // The system clears temporary files too. This must not turn a finished restore into a failure.
-    }
+  function discardPickedFile({ uri }: PickedDocument): Promise<void> {
+    // The system clears temporary files too. This must not turn a finished restore into a failure.
+    return fileStorage.deleteTemporaryFile(uri).catch(() => undefined);
   }
 
   async function changeSessions<Value>(applyChange: () => Promise<Value>): Promise<Value> {

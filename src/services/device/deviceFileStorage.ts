@@ -1,4 +1,5 @@
 import { File, FileMode, Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 
 import type { FileStorage } from '../FileStorage';
 
@@ -8,6 +9,11 @@ function getStoredFile(fileName: string): File {
 
 function deleteFile(file: File): void {
   if (file.exists) file.delete();
+}
+
+/** `File.delete` blocks for a time that grows with the file. Only the legacy API is asynchronous. */
+function deleteTemporaryFile(uri: string): Promise<void> {
+  return deleteAsync(uri, { idempotent: true });
 }
 
 export function createDeviceFileStorage(): FileStorage {
@@ -27,10 +33,11 @@ export function createDeviceFileStorage(): FileStorage {
       return file.exists ? file.uri : null;
     },
     deleteStoredFile: (fileName) => deleteFile(getStoredFile(fileName)),
-    createTemporaryFile(fileName) {
+    async createTemporaryFile(fileName) {
       const file = new File(Paths.cache, fileName);
+      await deleteTemporaryFile(file.uri);
       // iOS opens only a file that exists.
-      file.create({ overwrite: true });
+      file.create();
       const handle = file.open(FileMode.WriteOnly);
       const encoder = new TextEncoder();
       return {
@@ -44,6 +51,6 @@ export function createDeviceFileStorage(): FileStorage {
       const handle = new File(uri).open(FileMode.ReadOnly);
       return { readBytes: (byteCount) => handle.readBytes(byteCount), close: () => handle.close() };
     },
-    deleteTemporaryFile: (uri) => deleteFile(new File(uri)),
+    deleteTemporaryFile,
   };
 }
