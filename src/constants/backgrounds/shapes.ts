@@ -19,8 +19,3 @@ export function createLinePath(points: PathPoint[]): string {
 export function createPolygonPath(points: PathPoint[]): string {
   return `${createLinePath(points)}Z`;
 }
-
-export function createCirclePath([x, y]: PathPoint, radius: number): string {
-  const halfArc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${halfArc} ${2 * radius} 0${halfArc} ${-2 * radius} 0Z`;
-}

@@ -1,7 +1,8 @@
+import { createCirclePath } from '../../utils/createCirclePath';
 import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE, type BackgroundLayer } from './Background';
 import { getRandomUnit } from './noise';
-import { createCirclePath, createSequence } from './shapes';
+import { createSequence } from './shapes';
 
 const HALO_RADIUS_SCALES = [3.4, 2.4, 1.6];
 

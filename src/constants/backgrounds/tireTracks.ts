@@ -1,13 +1,8 @@
+import { createCirclePath } from '../../utils/createCirclePath';
 import type { PathPoint } from '../../utils/geometry';
 import { CANVAS_SIZE, type Background, type BackgroundLayer } from './Background';
 import { getRandomUnit } from './noise';
-import {
-  CANVAS_PATH,
-  createCirclePath,
-  createLinePath,
-  createPolygonPath,
-  createSequence,
-} from './shapes';
+import { CANVAS_PATH, createLinePath, createPolygonPath, createSequence } from './shapes';
 
 const palette = {
   dryMud: '#4A3929',

@@ -23,6 +23,6 @@ describe('SVG paths', () => {
   });
 
   it('draws a dot as two half circles around its center', () => {
-    expect(createDotsPath([[4, 5]], 2)).toBe('M4.0,5.0m-2,0a2,2 0 1 0 4,0a2,2 0 1 0 -4,0');
+    expect(createDotsPath([[4, 5]], 2)).toBe('M2 5a2 2 0 1 0 4 0a2 2 0 1 0 -4 0Z');
   });
 });

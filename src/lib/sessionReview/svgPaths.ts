@@ -1,5 +1,6 @@
 import { line } from 'd3-shape';
 
+import { createCirclePath } from '../../utils/createCirclePath';
 import type { PathPoint } from '../../utils/geometry';
 
 const COORDINATE_DECIMAL_COUNT = 1;
@@ -20,12 +21,5 @@ export function getIsolatedPoints(polylines: readonly PathPoint[][]): PathPoint[
 
 /** Returns any number of circles as one path, because each SVG element is a native view. */
 export function createDotsPath(centers: readonly PathPoint[], radius: number): string {
-  const arc = `a${radius},${radius} 0 1 0`;
-  const circle = `m${-radius},0${arc} ${2 * radius},0${arc} ${-2 * radius},0`;
-  return centers
-    .map(
-      (center) =>
-        `M${center.map((value) => value.toFixed(COORDINATE_DECIMAL_COUNT)).join()}${circle}`,
-    )
-    .join('');
+  return centers.map((center) => createCirclePath(center, radius)).join('');
 }
