@@ -5,7 +5,8 @@ import { computeDeviceToVehicle } from '../../../dev/simulator/phoneMount';
 import { composeRotation, invertRotation, rotateVector } from '../../../dev/simulator/rotations';
 import { matchVector } from '../../../tests/support/tiltMatchers';
 import { SCREEN_ORIENTATIONS } from '../../services/ScreenRotation';
-import { classifyCradleTurn, turnCalibration } from './cradleTurn';
+import { classifyCradleTurn, classifyUncalibratedTurn, turnCalibration } from './cradleTurn';
+import { createDefaultCalibration } from './mountFrame';
 
 const orientations = fc.constantFrom(...SCREEN_ORIENTATIONS);
 const mounts = fc.record({
@@ -19,15 +20,27 @@ const leans = fc.record({
   directionDeg: fc.integer({ min: 0, max: 359 }),
 });
 
+function computeLeaningUp(mount, { leanDeg, directionDeg }) {
+  const vehicleUp = rotateVector(composeRotation(['z', directionDeg], ['x', leanDeg]), [0, 0, 1]);
+  return rotateVector(invertRotation(computeDeviceToVehicle(mount)), vehicleUp);
+}
+
 it('never classifies a lean of up to 65° as a turn, in any mount and direction', () => {
   fc.assert(
-    fc.property(mounts, leans, orientations, (mount, { leanDeg, directionDeg }, orientation) => {
-      const vehicleUp = rotateVector(
-        composeRotation(['z', directionDeg], ['x', leanDeg]),
-        [0, 0, 1],
-      );
-      const up = rotateVector(invertRotation(computeDeviceToVehicle(mount)), vehicleUp);
+    fc.property(mounts, leans, orientations, (mount, lean, orientation) => {
+      const up = computeLeaningUp(mount, lean);
       return classifyCradleTurn(createMountCalibration(mount), up, orientation) !== 'turned';
+    }),
+    { numRuns: 2000 },
+  );
+});
+
+it('never classifies a lean of up to 65° as a turn of an uncalibrated phone', () => {
+  fc.assert(
+    fc.property(mounts, leans, orientations, (mount, lean, orientation) => {
+      const zero = createDefaultCalibration(mount.orientation, 'fusion');
+      const up = computeLeaningUp({ ...mount, twistDeg: 0 }, lean);
+      return classifyUncalibratedTurn(zero, up, orientation, mount.reclineDeg) !== 'turned';
     }),
     { numRuns: 2000 },
   );

@@ -1,6 +1,13 @@
 import type { ScreenOrientation } from '../../services/ScreenRotation';
 import type { Vector3 } from '../../services/types';
-import { computeAngleBetweenDeg, rotateAboutAxis } from '../../utils/vectors';
+import { clampNumber, toDegrees } from '../../utils/math';
+import {
+  computeAngleBetweenDeg,
+  computeCrossProduct,
+  computeDotProduct,
+  normalizeVector,
+  rotateAboutAxis,
+} from '../../utils/vectors';
 import type { Calibration } from './calibrationSchema';
 import { SCREEN_NORMAL } from './mountFrame';
 
@@ -13,12 +20,12 @@ const ORIENTATION_ANGLES_DEG: Record<ScreenOrientation, number> = {
 };
 
 /** A turned phone rests within this angle of the exact quarter or half turn. */
-const TURN_TOLERANCE_DEG = 20;
+export const TURN_TOLERANCE_DEG = 20;
 /** Just beyond 65°, the steepest lean that must never re-zero the gauge. */
-const MIN_UNAMBIGUOUS_TILT_DEG = 66;
+export const MIN_UNAMBIGUOUS_TILT_DEG = 66;
 
 /**
- * `ambiguous`: the phone rests where a turn would leave it, but so would a vehicle on its wheels.
+ * `ambiguous`: the phone rests where a turn would leave it, but so would a leaning vehicle.
  * That is the case for every mount reclined by 40° or more.
  */
 export type CradleTurn = 'none' | 'ambiguous' | 'turned';
@@ -49,14 +56,39 @@ export function turnCalibration(
   return { ...calibration, screenOrientation, refGravity };
 }
 
+/** Returns how far the screen leans back from vertical. At 90° the phone lies flat, screen up. */
+export function computeReclineDeg(up: Vector3): number {
+  return 90 - computeAngleBetweenDeg(up, SCREEN_NORMAL);
+}
+
 /**
- * Classifies an uncalibrated phone in an upright mount. The mount's recline is unknown, so only the
- * part of `up` in the plane of the screen is compared.
+ * Classifies an uncalibrated phone, whose mount has any recline from 0 to `maxReclineDeg`. The part
+ * of `up` in the plane of the screen shows a turn, which must be beyond any lean at each recline.
  */
 export function classifyUncalibratedTurn(
   defaultCalibration: Calibration,
-  [upX, upY]: Vector3,
+  up: Vector3,
   screenOrientation: ScreenOrientation,
+  maxReclineDeg: number,
 ): CradleTurn {
-  return classifyCradleTurn(defaultCalibration, [upX, upY, 0], screenOrientation);
+  const turn = classifyCradleTurn(defaultCalibration, [up[0], up[1], 0], screenOrientation);
+  if (turn !== 'turned') return turn;
+  const nearestZero = findNearestZero(defaultCalibration, up, maxReclineDeg);
+  const isBeyondAnyLean = computeAngleBetweenDeg(up, nearestZero) >= MIN_UNAMBIGUOUS_TILT_DEG;
+  return isBeyondAnyLean ? 'turned' : 'ambiguous';
+}
+
+/** Reclines the upright zero by at most `maxReclineDeg`, to where it is nearest to `up`. */
+function findNearestZero({ refGravity }: Calibration, up: Vector3, maxReclineDeg: number): Vector3 {
+  const screenTop = normalizeVector(refGravity);
+  const reclineRad = Math.atan2(
+    computeDotProduct(up, SCREEN_NORMAL),
+    computeDotProduct(up, screenTop),
+  );
+  const reclineAxis = computeCrossProduct(screenTop, SCREEN_NORMAL);
+  return rotateAboutAxis(
+    screenTop,
+    reclineAxis,
+    clampNumber(toDegrees(reclineRad), 0, maxReclineDeg),
+  );
 }

@@ -58,6 +58,17 @@ describe('a screen that the system rotates during a lean', () => {
     await app.moveVehicle({ rollDeg: 65 });
     expect(app.getReading()).toEqual(matchAngles(0, 65));
   });
+
+  it.each([
+    [45, { rollDeg: 64 }],
+    [60, { rollDeg: 55 }],
+    [60, { rollDeg: 25, pitchDeg: -25 }],
+  ])('does not re-zero an uncalibrated mount reclined by %d° at %j', async (reclineDeg, pose) => {
+    const app = await startTiltHarness({ mount: { reclineDeg }, settings: { calibration: null } });
+    app.services.screenRotation.setOrientation('landscape');
+    await app.moveVehicle(pose);
+    expect(app.stores.tilt.getState().uncalibratedOrientation).toBe('portrait');
+  });
 });
 
 describe('a vehicle that comes to rest on its side', () => {

@@ -1,7 +1,6 @@
 import type { AppServices } from '../../services/AppServices';
-import type { Unsubscribe } from '../../services/types';
+import type { Unsubscribe, Vector3 } from '../../services/types';
 import { combineSubscriptions } from '../../utils/combineSubscriptions';
-import type { ExtremesController } from '../extremes/extremesController';
 import { dismissNotice, showNotice, type Notice } from '../notices/notices';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
@@ -10,9 +9,11 @@ import { createActiveMountGetter } from './activeMount';
 import {
   classifyCradleTurn,
   classifyUncalibratedTurn,
+  computeReclineDeg,
   turnCalibration,
   type CradleTurn,
 } from './cradleTurn';
+import { startRolloverDetector } from './rolloverDetector';
 
 /** The phone must stay in its turned position for this long. */
 const TURN_CONFIRMATION_MS = 1000;
@@ -32,21 +33,32 @@ const SCREEN_TURNED_NOTICE: Notice = {
     'The screen has rotated. If you turned the phone in its mount, pitch and roll are wrong until you set level. If you didn’t, leave level alone and fix the screen orientation in the display settings.',
 };
 
-/** Turns zero with a phone that was turned in its cradle, but never with a leaning vehicle. */
+/** Turns zero with a phone that was turned in its cradle, but not with a vehicle that leans or tips over. */
 export function startCradleTurnController(
-  { clock }: Pick<AppServices, 'clock'>,
-  stores: Pick<AppStores, 'notices' | 'settings' | 'tilt'>,
-  extremes: Pick<ExtremesController, 'discardExtremesSinceRest'>,
+  { clock, motion }: Pick<AppServices, 'clock' | 'motion'>,
+  stores: Pick<AppStores, 'notices' | 'position' | 'settings' | 'tilt'>,
 ): Controller {
   const getActiveMount = createActiveMountGetter(stores);
+  // It subscribes first, so its evidence includes the reading that is being classified.
+  const rolloverDetector = startRolloverDetector({ motion }, stores);
+  /** The steepest recline seen without a calibration. The mount's own recline is no steeper. */
+  let maxReclineDeg = 0;
   let currentTurn: CradleTurn = 'none';
   let cancelConfirmation: Unsubscribe | null = null;
 
-  function detectTurn({ activeMode, deviceVectors, screenOrientation }: TiltState): CradleTurn {
-    if (deviceVectors === null) return 'none';
+  function classifyUpVector(up: Vector3, { activeMode, screenOrientation }: TiltState): CradleTurn {
+    const { calibration } = getActiveMount();
     const isReclineKnown = stores.settings.getState().calibration !== null || activeMode === 'flat';
-    const classifyTurn = isReclineKnown ? classifyCradleTurn : classifyUncalibratedTurn;
-    return classifyTurn(getActiveMount().calibration, deviceVectors.up, screenOrientation);
+    if (isReclineKnown) return classifyCradleTurn(calibration, up, screenOrientation);
+    maxReclineDeg = Math.max(maxReclineDeg, computeReclineDeg(up));
+    return classifyUncalibratedTurn(calibration, up, screenOrientation, maxReclineDeg);
+  }
+
+  function detectTurn(tilt: TiltState): CradleTurn {
+    if (tilt.deviceVectors === null) return 'none';
+    const { up } = tilt.deviceVectors;
+    const turn = classifyUpVector(up, tilt);
+    return turn === 'turned' && rolloverDetector.isRolloverSuspected(up) ? 'ambiguous' : turn;
   }
 
   function confirmTurn(): void {
@@ -63,7 +75,7 @@ export function startCradleTurnController(
     } else {
       stores.tilt.setState({ uncalibratedOrientation: screenOrientation });
     }
-    extremes.discardExtremesSinceRest();
+    stores.tilt.setState(({ cradleTurnCount }) => ({ cradleTurnCount: cradleTurnCount + 1 }));
   }
 
   function handleTiltChange(tilt: TiltState): void {
@@ -78,6 +90,7 @@ export function startCradleTurnController(
   }
 
   const unsubscribe = combineSubscriptions([
+    rolloverDetector.dispose,
     stores.tilt.subscribe(handleTiltChange),
     stores.settings.subscribe(({ calibration }, previous) => {
       if (calibration?.refGravity === previous.calibration?.refGravity) return;

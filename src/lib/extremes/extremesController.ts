@@ -1,49 +1,49 @@
 import type { AppServices } from '../../services/AppServices';
 import { combineSubscriptions } from '../../utils/combineSubscriptions';
+import { startTurnRollback } from '../calibration/turnRollback';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
 import { getRollSign } from '../tilt/tiltAngles';
 import type { TiltAngles } from '../tilt/tiltState';
 import { createEmptyExtremes, extendExtremes, negateRollExtremes } from './extremes';
-import { createRestDetector } from './restDetector';
+import type { Extremes } from './extremesState';
 
 export interface ExtremesController extends Controller {
   resetExtremes: () => void;
-  /** Restores the extremes from when the phone was last at rest, before a turn in its cradle. */
-  discardExtremesSinceRest: () => void;
 }
 
 export function startExtremesController(
   { clock }: Pick<AppServices, 'clock'>,
   stores: Pick<AppStores, 'extremes' | 'monitoring' | 'settings' | 'tilt'>,
 ): ExtremesController {
-  const detectRest = createRestDetector();
-  let extremesAtRest = stores.extremes.getState();
+  const turnRollback = startTurnRollback(stores.tilt, {
+    getSnapshot: stores.extremes.getState,
+    restoreSnapshot: (extremes) => stores.extremes.setState(extremes),
+  });
 
   function addReading(reading: TiltAngles): void {
+    if (!stores.monitoring.getState().isMonitoring) return;
     const extremes = stores.extremes.getState();
-    const { isMonitoring } = stores.monitoring.getState();
-    const nextExtremes = isMonitoring ? extendExtremes(extremes, reading) : extremes;
+    const nextExtremes = extendExtremes(extremes, reading);
     if (nextExtremes !== extremes) stores.extremes.setState(nextExtremes);
-    if (detectRest(reading, clock.getMonotonicMs())) extremesAtRest = nextExtremes;
   }
 
-  const unsubscribe = combineSubscriptions([
-    stores.tilt.subscribe(({ reading }, previous) => {
-      if (reading !== null && reading !== previous.reading) addReading(reading);
-    }),
-    stores.settings.subscribe((settings, previous) => {
-      if (getRollSign(settings) === getRollSign(previous)) return;
-      extremesAtRest = negateRollExtremes(extremesAtRest);
-      stores.extremes.setState(negateRollExtremes);
-    }),
-  ]);
+  function replaceExtremes(extremes: Extremes): void {
+    stores.extremes.setState(extremes);
+    turnRollback.setCheckpoint();
+  }
+
   return {
-    resetExtremes() {
-      extremesAtRest = createEmptyExtremes(clock.getEpochMs());
-      stores.extremes.setState(extremesAtRest);
-    },
-    discardExtremesSinceRest: () => stores.extremes.setState(extremesAtRest),
-    dispose: unsubscribe,
+    resetExtremes: () => replaceExtremes(createEmptyExtremes(clock.getEpochMs())),
+    dispose: combineSubscriptions([
+      turnRollback.dispose,
+      stores.tilt.subscribe(({ reading }, previous) => {
+        if (reading !== null && reading !== previous.reading) addReading(reading);
+      }),
+      stores.settings.subscribe((settings, previous) => {
+        if (getRollSign(settings) === getRollSign(previous)) return;
+        replaceExtremes(negateRollExtremes(stores.extremes.getState()));
+      }),
+    ]),
   };
 }

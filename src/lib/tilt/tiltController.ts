@@ -23,7 +23,7 @@ export function startTiltController(
   const subControllers = [
     extremes,
     calibration,
-    startCradleTurnController(services, stores, extremes),
+    startCradleTurnController(services, stores),
     startStallNoticeController(stores),
     startPipelineController(services, stores),
     startDeviceStateController(services, stores),

@@ -35,6 +35,8 @@ export interface TiltState {
   screenOrientation: ScreenOrientation;
   /** Defines zero without a calibration. It follows a lock or a turn of the phone, but no lean. */
   uncalibratedOrientation: ScreenOrientation;
+  /** Incremented each time that zero follows a turn of the phone in its cradle. */
+  cradleTurnCount: number;
 }
 
 export const INITIAL_TILT_STATE: TiltState = {
@@ -45,6 +47,7 @@ export const INITIAL_TILT_STATE: TiltState = {
   activeMode: 'fusion',
   screenOrientation: 'portrait',
   uncalibratedOrientation: 'portrait',
+  cradleTurnCount: 0,
 };
 
 export function getAxisAngleDeg(angles: TiltAngles, axis: TiltAxis): number {

@@ -2,10 +2,8 @@ import type { TiltAngles } from '../tilt/tiltState';
 
 const REST_TOLERANCE_DEG = 3;
 const REST_DURATION_MS = 500;
-/** Beyond this roll, the phone is nearer to the next screen orientation than to its own. */
-const MAX_REST_ROLL_DEG = 45;
 
-/** Takes every reading, and returns whether the phone is at rest and not turned in its cradle. */
+/** Takes every reading, and returns whether the phone is at rest. */
 type DetectRest = (reading: TiltAngles, nowMs: number) => boolean;
 
 export function createRestDetector(): DetectRest {
@@ -14,8 +12,7 @@ export function createRestDetector(): DetectRest {
     if (restStart === null || computeChangeDeg(restStart.reading, reading) > REST_TOLERANCE_DEG) {
       restStart = { reading, timeMs: nowMs };
     }
-    const isSteady = nowMs - restStart.timeMs >= REST_DURATION_MS;
-    return isSteady && Math.abs(reading.rollDeg) <= MAX_REST_ROLL_DEG;
+    return nowMs - restStart.timeMs >= REST_DURATION_MS;
   };
 }
 
