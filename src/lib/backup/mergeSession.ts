@@ -29,11 +29,16 @@ function mergeSummaries(local: LogSession, restored: LogSession): LogSession {
   };
 }
 
-/** Widens the times and extremes to cover `points`, which include the first and last sample. */
-function includePoints(session: StoredSession, points: OverviewPoint[]): StoredSession {
+/** Stated extremes leave out the samples of a turn in the cradle, so samples must not widen them. */
+function hasOmittedExtremes(session: LogSession): boolean {
+  const { maxPitchDeg, minPitchDeg, maxRollDeg, minRollDeg } = session;
+  return [maxPitchDeg, minPitchDeg, maxRollDeg, minRollDeg].includes(null);
+}
+
+/** Widens the times to cover `points`, which include the first and last sample. */
+function includePointTimes(session: StoredSession, points: OverviewPoint[]): StoredSession {
   return {
     ...session,
-    ...points.reduce(includeAngles, session),
     startedAtMs: Math.min(session.startedAtMs, points[0]?.timeMs ?? Infinity),
     endedAtMs: Math.max(session.endedAtMs, points.at(-1)?.timeMs ?? -Infinity),
   };
@@ -94,5 +99,7 @@ export async function mergeSession(
     const measuredDistanceM = await measureDistanceM(database, session, addProgress);
     session.distanceM = combineKnownValues(Math.max, session.distanceM, measuredDistanceM);
   }
-  return includePoints(session, await loadOverview(database, session, addProgress));
+  const points = await loadOverview(database, session, addProgress);
+  const extremes = hasOmittedExtremes(backupSession) ? points.reduce(includeAngles, session) : {};
+  return includePointTimes({ ...session, ...extremes }, points);
 }

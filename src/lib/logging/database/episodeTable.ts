@@ -31,6 +31,15 @@ export function saveEpisodes(
   );
 }
 
+export function deleteEpisodesAfter(
+  executor: SqlExecutor,
+  dataSetId: number,
+  episodeId: number,
+): Promise<void> {
+  const sql = 'DELETE FROM episodes WHERE dataSetId = ? AND id > ?';
+  return executor.runStatement(sql, [dataSetId, episodeId]);
+}
+
 /** Returns the episodes in id order, which is the order in which they started. */
 export async function listEpisodes(
   executor: SqlExecutor,

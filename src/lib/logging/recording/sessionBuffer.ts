@@ -3,7 +3,13 @@ import { roundToDecimals } from '../../../utils/math';
 import type { AlarmLevel, AlarmState } from '../../alarms/alarmState';
 import type { TiltAxis } from '../../tilt/tiltState';
 import { addTripSegment, type Odometer } from '../../trip/addTripSegment';
-import type { LogEpisode, LogSample, LogSession, SessionRecords } from '../logTypes';
+import type {
+  LogEpisode,
+  LogSample,
+  LogSession,
+  SessionExtremes,
+  SessionRecords,
+} from '../logTypes';
 import { includeAngles, NO_EXTREMES } from '../sessionExtremes';
 import { extendEpisode, isSameEpisode, startEpisode } from './episodes';
 import type { Measurement } from './measurement';
@@ -11,10 +17,20 @@ import { getDueSampleTimeMs } from './sampleSchedule';
 
 type SessionHeader = Pick<LogSession, 'id' | 'startedAtMs' | 'intervalSec' | 'mode' | 'driverSide'>;
 
+/** Everything that the buffer derives from every reading, as it stood at one time. */
+interface SessionPeaks {
+  extremes: SessionExtremes;
+  episodeCount: number;
+  lastEpisodes: Partial<Record<TiltAxis, LogEpisode>>;
+}
+
 /** Turns readings into the records of one session, and holds them until they are saved. */
 export interface SessionBuffer {
   addMeasurement: (measurement: Measurement, levels: AlarmState['levels']) => void;
   addFix: (fix: LocationFix, timeMs: number) => void;
+  getPeaks: () => SessionPeaks;
+  /** Returns the extremes and the episodes to the earlier `peaks`. No sample is ever removed. */
+  restorePeaks: (peaks: SessionPeaks) => void;
   /** Returns the session as it stands, with its unsaved samples and episodes. */
   getBatch: () => SessionRecords;
   /** Releases the records of `batch`. Call it only after they have been committed. */
@@ -23,8 +39,8 @@ export interface SessionBuffer {
 
 export function createSessionBuffer(header: SessionHeader): SessionBuffer {
   const unsavedSamples = new Set<LogSample>();
-  const unsavedEpisodes = new Set<LogEpisode>();
-  const lastEpisodes: Partial<Record<TiltAxis, LogEpisode>> = {};
+  const unsavedEpisodes = new Map<LogEpisode['id'], LogEpisode>();
+  let lastEpisodes: SessionPeaks['lastEpisodes'] = {};
   let lastSampleTimeMs: number | null = null;
   let sampleCount = 0;
   let episodeCount = 0;
@@ -43,17 +59,31 @@ export function createSessionBuffer(header: SessionHeader): SessionBuffer {
     if (level === 'ok') return;
     let episode = lastEpisodes[axis];
     if (episode && isSameEpisode(episode, measurement)) {
-      unsavedEpisodes.delete(episode);
       episode = extendEpisode(episode, level, measurement);
     } else {
       episodeCount += 1;
       episode = startEpisode({ id: episodeCount, axis, level }, measurement);
     }
-    lastEpisodes[axis] = episode;
-    unsavedEpisodes.add(episode);
+    setLastEpisode(episode);
+  }
+
+  function setLastEpisode(episode: LogEpisode): void {
+    lastEpisodes = { ...lastEpisodes, [episode.axis]: episode };
+    unsavedEpisodes.set(episode.id, episode);
+  }
+
+  function restorePeaks(peaks: SessionPeaks): void {
+    ({ extremes, episodeCount, lastEpisodes } = peaks);
+    for (const id of unsavedEpisodes.keys()) {
+      if (id > episodeCount) unsavedEpisodes.delete(id);
+    }
+    // A copy, so that the release of an older batch does not mark the restored episode as saved.
+    for (const episode of Object.values(peaks.lastEpisodes)) setLastEpisode({ ...episode });
   }
 
   return {
+    getPeaks: () => ({ extremes, episodeCount, lastEpisodes }),
+    restorePeaks,
     addMeasurement(measurement, levels) {
       extremes = includeAngles(extremes, measurement);
       updateEpisode('roll', levels.roll, measurement);
@@ -72,11 +102,13 @@ export function createSessionBuffer(header: SessionHeader): SessionBuffer {
         distanceM: odometer.lastFix && roundToDecimals(odometer.distanceM, 1),
       },
       samples: [...unsavedSamples],
-      episodes: [...unsavedEpisodes],
+      episodes: [...unsavedEpisodes.values()],
     }),
     releaseBatch({ samples, episodes }) {
       for (const sample of samples) unsavedSamples.delete(sample);
-      for (const episode of episodes) unsavedEpisodes.delete(episode);
+      for (const episode of episodes) {
+        if (unsavedEpisodes.get(episode.id) === episode) unsavedEpisodes.delete(episode.id);
+      }
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { AppServices } from '../../../services/AppServices';
 import { combineSubscriptions } from '../../../utils/combineSubscriptions';
+import { startTurnRollback } from '../../calibration/turnRollback';
 import type { AppStores } from '../../runtime/appStores';
 import type { Controller } from '../../runtime/Controller';
 import { createMeasurement } from './measurement';
@@ -33,8 +34,13 @@ export function startSessionCapture(
     mode: stores.tilt.getState().activeMode,
     driverSide,
   });
+  const turnRollback = startTurnRollback(stores.tilt, {
+    getSnapshot: buffer.getPeaks,
+    restoreSnapshot: buffer.restorePeaks,
+  });
 
   const unsubscribe = combineSubscriptions([
+    turnRollback.dispose,
     lifecycle.subscribe((state) => setBackground(state === 'background')),
     stores.tilt.subscribe(({ reading }, previous) => {
       if (!reading || reading === previous.reading) return;

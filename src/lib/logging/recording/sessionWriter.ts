@@ -35,7 +35,7 @@ export function createSessionWriter(
 
   async function writeBatch(batch: SessionRecords, maxFailureCount: number): Promise<void> {
     try {
-      await saveBatch(database, batch);
+      await saveBatch(database, batch, buffer.getPeaks().episodeCount);
     } catch (error) {
       failureCount += 1;
       if (!isSessionStored) onFailure(createStartFailureNotice(error));
