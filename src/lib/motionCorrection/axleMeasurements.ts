@@ -1,7 +1,7 @@
 import type { Vector3 } from '../../services/types';
 import { STANDARD_GRAVITY_MPS2 } from '../../utils/math';
 import { applyMountYaw, type FilterState } from './filterState';
-import type { Measurement } from './kalmanFilter';
+import type { Measurement } from './kalmanUpdate';
 
 /** The body sways and bounces on its springs at about these speeds. */
 const SWAY_SIGMA_MPS = 0.3;

@@ -54,7 +54,7 @@ export function createMotionCorrection(options: MotionCorrectionOptions): Motion
     if (!isUsableSample(sample, samples[sensor])) return;
     samples[sensor] = sample;
     if (filter && hasGap(filter[sensor].newestSample, sample)) filter = null;
-    if (filter) filter = APPLY_SAMPLE[sensor](filter, sample);
+    if (filter) APPLY_SAMPLE[sensor](filter, sample);
     if (filter && hasDiverged(filter, mountYaw.assumedDeg)) filter = null;
     if (!filter && areSensorsCurrent(samples)) {
       filter = createTiltFilter(samples, mountYaw.assumedDeg);
@@ -69,10 +69,8 @@ export function createMotionCorrection(options: MotionCorrectionOptions): Motion
     },
     addSpeed(speedMps) {
       if (!filter || !areSensorsCurrent(samples) || !Number.isFinite(speedMps)) return;
-      filter = applyGpsSpeed(filter, speedMps);
-      const learning = advanceMountYawLearning(mountYaw, filter.estimate, speedMps);
-      filter = { ...filter, estimate: learning.estimate };
-      mountYaw = learning.mountYaw;
+      applyGpsSpeed(filter, speedMps);
+      mountYaw = advanceMountYawLearning(mountYaw, filter.estimate, speedMps);
     },
     getUp(smoothingLagSec) {
       if (filter && hasWarmedUp(filter) && areSensorsCurrent(samples)) {
@@ -87,6 +85,7 @@ export function createMotionCorrection(options: MotionCorrectionOptions): Motion
 
 function predictUp(filter: TiltFilter, leadSec: number, assumedYawDeg: number): Vector3 {
   const { estimate, gyroscope } = filter;
-  const state = integrateRotation(estimate.state, gyroscope.newestSample.vector, leadSec);
+  const state = { ...estimate.state };
+  integrateRotation(state, gyroscope.newestSample.vector, leadSec);
   return applyMountYaw(getUpVector(state), blendMountYawDeg(estimate, assumedYawDeg));
 }

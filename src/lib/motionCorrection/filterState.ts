@@ -11,6 +11,8 @@ export interface FilterState {
   forwardMps: number;
   leftwardMps: number;
   upwardMps: number;
+  /** The speed that GPS would report now: it follows `forwardMps` with `speedLatencySec` of lag. */
+  laggedSpeedMps: number;
   /** What the gyroscope reads at rest, in rad/s in the mount frame. */
   gyroscopeBiasX: number;
   gyroscopeBiasY: number;
@@ -26,8 +28,7 @@ export interface FilterState {
   /** How far the phone is ahead of and above the rear axle, about which the vehicle turns. */
   leverArmForwardM: number;
   leverArmUpwardM: number;
-  /** The speed that GPS would report now: it follows `forwardMps` with `speedLatencySec` of lag. */
-  laggedSpeedMps: number;
+  /** How long GPS takes to report a change of speed. */
   speedLatencySec: number;
 }
 
@@ -37,13 +38,14 @@ export type StateName = keyof FilterState;
 export type StateValues = Partial<Record<StateName, number>>;
 
 /** A level, parked vehicle with ideal sensors and a typical GPS receiver. */
-export const NOMINAL_STATE: FilterState = {
+export const NOMINAL_STATE: Readonly<FilterState> = {
   upX: 0,
   upY: 0,
   upZ: 1,
   forwardMps: 0,
   leftwardMps: 0,
   upwardMps: 0,
+  laggedSpeedMps: 0,
   gyroscopeBiasX: 0,
   gyroscopeBiasY: 0,
   gyroscopeBiasZ: 0,
@@ -53,19 +55,33 @@ export const NOMINAL_STATE: FilterState = {
   slipPerG: 0,
   leverArmForwardM: 0,
   leverArmUpwardM: 0,
-  laggedSpeedMps: 0,
   speedLatencySec: 0.5,
 };
 
 /** The order of the rows and columns of every matrix over the state. */
 export const STATE_NAMES = Object.keys(NOMINAL_STATE) as readonly StateName[];
 
+/** The leading fields, which the motion model changes. It treats the others as constants. */
+export const DYNAMIC_STATE_NAMES = STATE_NAMES.slice(0, STATE_NAMES.indexOf('laggedSpeedMps') + 1);
+
 export function getUpVector(state: FilterState): Vector3 {
   return [state.upX, state.upY, state.upZ];
 }
 
+export function setUpVector(state: FilterState, up: Vector3): void {
+  state.upX = up[0];
+  state.upY = up[1];
+  state.upZ = up[2];
+}
+
 export function getVelocityMps(state: FilterState): Vector3 {
   return [state.forwardMps, state.leftwardMps, state.upwardMps];
+}
+
+export function setVelocityMps(state: FilterState, velocityMps: Vector3): void {
+  state.forwardMps = velocityMps[0];
+  state.leftwardMps = velocityMps[1];
+  state.upwardMps = velocityMps[2];
 }
 
 export function getGyroscopeBias(state: FilterState): Vector3 {
@@ -73,9 +89,9 @@ export function getGyroscopeBias(state: FilterState): Vector3 {
 }
 
 /** Converts `vector` from the mount frame to the vehicle frame. */
-export function applyMountYaw([x, y, z]: Vector3, mountYawDeg: number): Vector3 {
+export function applyMountYaw(vector: Vector3, mountYawDeg: number): Vector3 {
   const yawRad = toRadians(mountYawDeg);
   const cosine = Math.cos(yawRad);
   const sine = Math.sin(yawRad);
-  return [cosine * x - sine * y, sine * x + cosine * y, z];
+  return [cosine * vector[0] - sine * vector[1], sine * vector[0] + cosine * vector[1], vector[2]];
 }

@@ -2,6 +2,7 @@ import type { Vector3 } from '../../services/types';
 import { interpolateNumber, STANDARD_GRAVITY_MPS2, toDegrees } from '../../utils/math';
 import {
   addVectors,
+  computeDotProduct,
   normalizeVector,
   rotateAboutAxis,
   scaleVector,
@@ -12,6 +13,8 @@ import {
   getGyroscopeBias,
   getUpVector,
   getVelocityMps,
+  setUpVector,
+  setVelocityMps,
   type FilterState,
 } from './filterState';
 
@@ -23,17 +26,13 @@ export function integrateRotation(
   state: FilterState,
   angularVelocity: Vector3,
   durationSec: number,
-): FilterState {
+): void {
   const rate = subtractVectors(angularVelocity, getGyroscopeBias(state));
   const axis = normalizeVector(rate);
-  const angleDeg = -toDegrees(Math.hypot(...rate) * durationSec);
-  const [upX, upY, upZ] = normalizeVector(rotateAboutAxis(getUpVector(state), axis, angleDeg));
-  const [forwardMps, leftwardMps, upwardMps] = rotateAboutAxis(
-    getVelocityMps(state),
-    applyMountYaw(axis, state.mountYawDeg),
-    angleDeg,
-  );
-  return { ...state, upX, upY, upZ, forwardMps, leftwardMps, upwardMps };
+  const angleDeg = -toDegrees(computeDotProduct(rate, axis) * durationSec);
+  const vehicleAxis = applyMountYaw(axis, state.mountYawDeg);
+  setUpVector(state, normalizeVector(rotateAboutAxis(getUpVector(state), axis, angleDeg)));
+  setVelocityMps(state, rotateAboutAxis(getVelocityMps(state), vehicleAxis, angleDeg));
 }
 
 /** An error of the up vector leaves some gravity in the acceleration, and so builds up velocity. */
@@ -41,15 +40,12 @@ export function integrateAcceleration(
   state: FilterState,
   specificForce: Vector3,
   durationSec: number,
-): FilterState {
-  const [forwardMps, leftwardMps, upwardMps] = addVectors(
-    getVelocityMps(state),
-    scaleVector(computeAccelerationMps2(state, specificForce), durationSec),
-  );
+): void {
+  const changeMps = scaleVector(computeAccelerationMps2(state, specificForce), durationSec);
+  setVelocityMps(state, addVectors(getVelocityMps(state), changeMps));
   // The estimate of a latency near 0 can be negative, which would make the lag unstable.
   const smoothingFactor = 1 - Math.exp(-durationSec / Math.abs(state.speedLatencySec));
-  const laggedSpeedMps = interpolateNumber(state.laggedSpeedMps, forwardMps, smoothingFactor);
-  return { ...state, forwardMps, leftwardMps, upwardMps, laggedSpeedMps };
+  state.laggedSpeedMps = interpolateNumber(state.laggedSpeedMps, state.forwardMps, smoothingFactor);
 }
 
 /** Returns whether `specificForce` shows the vehicle speeding up, braking or cornering. */
@@ -65,6 +61,9 @@ function computeAccelerationMps2(state: FilterState, specificForce: Vector3): Ve
 
 /** Returns what the accelerometer reads while the vehicle does not accelerate. */
 export function computeRestForce(state: FilterState): Vector3 {
-  const [x, y, z] = scaleVector(getUpVector(state), STANDARD_GRAVITY_MPS2);
-  return [x, y, z + state.accelerometerBiasMps2];
+  return [
+    STANDARD_GRAVITY_MPS2 * state.upX,
+    STANDARD_GRAVITY_MPS2 * state.upY,
+    STANDARD_GRAVITY_MPS2 * state.upZ + state.accelerometerBiasMps2,
+  ];
 }

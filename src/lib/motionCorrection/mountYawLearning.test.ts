@@ -1,5 +1,5 @@
+import { createEstimate } from './estimate';
 import { NOMINAL_STATE } from './filterState';
-import { createEstimate } from './kalmanFilter';
 import {
   advanceMountYawLearning,
   blendMountYawDeg,
@@ -16,47 +16,32 @@ function createYawEstimate(mountYawDeg: number, sigmaDeg: number) {
 
 describe('advanceMountYawLearning', () => {
   it('keeps the angle constant while parked', () => {
-    const { estimate } = advanceMountYawLearning(LEARNING, createYawEstimate(0, 0), 0.3);
+    const estimate = createYawEstimate(0, 0);
+    advanceMountYawLearning(LEARNING, estimate, 0.3);
     expect(isEstimatingMountYaw(estimate)).toBe(false);
   });
 
   it('starts estimating once the vehicle moves', () => {
-    const { estimate } = advanceMountYawLearning(
-      LEARNING,
-      createYawEstimate(0, 0),
-      DRIVING_SPEED_MPS,
-    );
+    const estimate = createYawEstimate(0, 0);
+    advanceMountYawLearning(LEARNING, estimate, DRIVING_SPEED_MPS);
     expect(isEstimatingMountYaw(estimate)).toBe(true);
   });
 
   it('changes nothing while the estimate is imprecise', () => {
     const estimate = createYawEstimate(20, 2);
-    expect(advanceMountYawLearning(LEARNING, estimate, DRIVING_SPEED_MPS)).toEqual({
-      mountYaw: LEARNING,
-      estimate,
-    });
+    const mountYaw = advanceMountYawLearning(LEARNING, estimate, DRIVING_SPEED_MPS);
+    expect([mountYaw, estimate]).toEqual([LEARNING, createYawEstimate(20, 2)]);
   });
 
   it('learns a precise estimate that confirms the assumed angle', () => {
-    const { mountYaw } = advanceMountYawLearning(
-      LEARNING,
-      createYawEstimate(2, 1),
-      DRIVING_SPEED_MPS,
-    );
+    const mountYaw = advanceMountYawLearning(LEARNING, createYawEstimate(2, 1), DRIVING_SPEED_MPS);
     expect(mountYaw).toEqual({ assumedDeg: 2, status: 'learned' });
   });
 
   it('needs another pass after a large change', () => {
-    const firstPass = advanceMountYawLearning(
-      LEARNING,
-      createYawEstimate(20, 1),
-      DRIVING_SPEED_MPS,
-    );
-    const { mountYaw } = advanceMountYawLearning(
-      firstPass.mountYaw,
-      firstPass.estimate,
-      DRIVING_SPEED_MPS,
-    );
+    const estimate = createYawEstimate(20, 1);
+    const firstPass = advanceMountYawLearning(LEARNING, estimate, DRIVING_SPEED_MPS);
+    const mountYaw = advanceMountYawLearning(firstPass, estimate, DRIVING_SPEED_MPS);
     expect(mountYaw).toEqual({ assumedDeg: 20, status: 'learning' });
   });
 });

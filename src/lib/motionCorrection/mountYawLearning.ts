@@ -1,4 +1,4 @@
-import { addCommonError, getSigma, type Estimate } from './kalmanFilter';
+import { addCommonError, getSigma, type Estimate } from './estimate';
 import { MIN_MOVING_SPEED_MPS } from './speedMeasurements';
 
 /** Drivers turn a phone by up to about this much to face them. */
@@ -33,22 +33,17 @@ export function advanceMountYawLearning(
   mountYaw: MountYaw,
   estimate: Estimate,
   speedMps: number,
-): { mountYaw: MountYaw; estimate: Estimate } {
-  if (mountYaw.status !== 'learning' || speedMps < MIN_MOVING_SPEED_MPS)
-    return { mountYaw, estimate };
-  if (!isEstimatingMountYaw(estimate)) {
-    return { mountYaw, estimate: addCommonError(estimate, { mountYawDeg: UNKNOWN_SIGMA_DEG }) };
-  }
-  if (getSigma(estimate, 'mountYawDeg') >= CONVERGED_SIGMA_DEG) return { mountYaw, estimate };
+): MountYaw {
+  if (mountYaw.status !== 'learning' || speedMps < MIN_MOVING_SPEED_MPS) return mountYaw;
+  if (!isEstimatingMountYaw(estimate)) addCommonError(estimate, { mountYawDeg: UNKNOWN_SIGMA_DEG });
+  if (getSigma(estimate, 'mountYawDeg') >= CONVERGED_SIGMA_DEG) return mountYaw;
 
   const assumedDeg = estimate.state.mountYawDeg;
   if (Math.abs(assumedDeg - mountYaw.assumedDeg) <= MAX_CONFIRMING_CHANGE_DEG) {
-    return { mountYaw: { assumedDeg, status: 'learned' }, estimate };
+    return { assumedDeg, status: 'learned' };
   }
-  return {
-    mountYaw: { assumedDeg, status: 'learning' },
-    estimate: addCommonError(estimate, { mountYawDeg: UNCONFIRMED_SIGMA_DEG }),
-  };
+  addCommonError(estimate, { mountYawDeg: UNCONFIRMED_SIGMA_DEG });
+  return { assumedDeg, status: 'learning' };
 }
 
 /**

@@ -1,8 +1,8 @@
 import { toDegrees, toRadians } from '../../utils/math';
+import type { Estimate } from './estimate';
 import { getVelocityMps, type StateName, type StateValues } from './filterState';
-import type { Estimate } from './kalmanFilter';
 import { isEstimatingMountYaw } from './mountYawLearning';
-import { computeWindowMean, type SensorWindow } from './sensorWindow';
+import { computeWindowMean, type SensorWindow, type SensorWindows } from './sensorWindow';
 
 /** The gyroscope's errors of scale and alignment, which its sample noise does not show. */
 const TILT_DRIFT_RAD = 0.001;
@@ -41,8 +41,7 @@ const HAND_TURN_FACTOR = 2;
 /** The result returns Q: the variance that a field gains over the time that the windows cover. */
 export function createProcessNoise(
   estimate: Estimate,
-  gyroscope: SensorWindow,
-  accelerometer: SensorWindow,
+  { accelerometer, gyroscope }: SensorWindows,
 ): (name: StateName) => number {
   // A phone that has turned in the cab still knows its tilt, but not which way it is travelling.
   const handTurnRad = computeHandTurnRad(gyroscope);

@@ -1,5 +1,5 @@
+import { createEstimate } from './estimate';
 import { NOMINAL_STATE } from './filterState';
-import { createEstimate } from './kalmanFilter';
 import { createGpsSpeedMeasurement } from './speedMeasurements';
 
 function createSpeedEstimate(laggedSpeedMps: number, sigmaMps: number) {

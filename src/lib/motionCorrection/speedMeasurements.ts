@@ -1,5 +1,6 @@
+import { getSigma, type Estimate } from './estimate';
 import { applyMountYaw, getUpVector } from './filterState';
-import { getSigma, type Estimate, type Measurement } from './kalmanFilter';
+import type { Measurement } from './kalmanUpdate';
 
 /** A parked receiver's speed stays below this. */
 export const MIN_MOVING_SPEED_MPS = 1;

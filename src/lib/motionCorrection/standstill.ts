@@ -2,9 +2,9 @@ import type { Vector3 } from '../../services/types';
 import { toRadians } from '../../utils/math';
 import { normalizeVector, subtractVectors } from '../../utils/vectors';
 import { getGyroscopeBias, type FilterState } from './filterState';
-import type { Measurement } from './kalmanFilter';
+import type { Measurement } from './kalmanUpdate';
 import { isManeuvering } from './motionModel';
-import { computeWindowMean, type SensorWindow } from './sensorWindow';
+import { computeWindowMean, type SensorWindows } from './sensorWindow';
 
 /** Even on a motorway, the body rocks faster than this several times in `MIN_STANDSTILL_SEC`. */
 const MAX_STILL_RATE_RAD_PER_SEC = toRadians(0.4);
@@ -14,8 +14,7 @@ const GRAVITY_DIRECTION_SIGMA_RAD = 0.015;
 
 export function isWindowStill(
   state: FilterState,
-  gyroscope: SensorWindow,
-  accelerometer: SensorWindow,
+  { accelerometer, gyroscope }: SensorWindows,
 ): boolean {
   const rate = subtractVectors(computeWindowMean(gyroscope), getGyroscopeBias(state));
   return (

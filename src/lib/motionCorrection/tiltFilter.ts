@@ -1,6 +1,6 @@
+import { addCommonError, createEstimate, type Estimate } from './estimate';
 import { NOMINAL_STATE } from './filterState';
 import { INITIAL_SIGMAS, UNKNOWN_SPEED_SIGMAS } from './initialUncertainty';
-import { addCommonError, createEstimate, type Estimate } from './kalmanFilter';
 import type { NewestSamples } from './sampleTiming';
 import { createSensorWindow, type SensorWindow } from './sensorWindow';
 
@@ -9,12 +9,14 @@ const SPEED_TIMEOUT_SEC = 3;
 /** A new filter is so uncertain that vibration moves it by a degree or more. */
 const WARM_UP_SEC = 2.5;
 
-/** One run of the filter, from a start to the next restart. */
+/** One run of the filter, from a start to the next restart. The steps modify it in place. */
 export interface TiltFilter {
   startTimestampSec: number;
   estimate: Estimate;
   accelerometer: SensorWindow;
   gyroscope: SensorWindow;
+  /** The matrix steps that remain for the last closed window. */
+  pendingSteps: Iterator<void> | null;
   /** The last GPS speed that agreed with the estimate. Negative is reversing. */
   confirmedSpeed: { forwardMps: number; timestampSec: number };
   /** The estimated speed, averaged over the time without GPS. */
@@ -29,12 +31,14 @@ export interface TiltFilter {
 
 export function createTiltFilter(samples: NewestSamples, mountYawDeg: number): TiltFilter {
   const [upX, upY, upZ] = samples.fusedUp.vector;
-  const state = { ...NOMINAL_STATE, upX, upY, upZ, mountYawDeg };
+  const estimate = createEstimate({ ...NOMINAL_STATE, upX, upY, upZ, mountYawDeg }, INITIAL_SIGMAS);
+  addCommonError(estimate, UNKNOWN_SPEED_SIGMAS);
   return {
     startTimestampSec: samples.accelerometer.timestampSec,
-    estimate: addCommonError(createEstimate(state, INITIAL_SIGMAS), UNKNOWN_SPEED_SIGMAS),
+    estimate,
     accelerometer: createSensorWindow(samples.accelerometer),
     gyroscope: createSensorWindow(samples.gyroscope),
+    pendingSteps: null,
     confirmedSpeed: { forwardMps: 0, timestampSec: -Infinity },
     cruiseSpeedMps: 0,
     speedOutlierCount: 0,

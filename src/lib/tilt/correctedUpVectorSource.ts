@@ -1,7 +1,7 @@
 import type { DeviceMotionSample, MotionSource, VectorSample } from '../../services/MotionSource';
 import type { Unsubscribe } from '../../services/types';
 import { combineSubscriptions } from '../../utils/combineSubscriptions';
-import { getActiveCalibration, getActiveMountFrame } from '../calibration/activeMount';
+import { createActiveMountGetter } from '../calibration/activeMount';
 import { computeMountFrame, toDeviceAxes, toVehicleFrame } from '../calibration/mountFrame';
 import { isLearningMountYaw, saveMountYaw } from '../calibration/mountYaw';
 import { createMotionCorrection } from '../motionCorrection/createMotionCorrection';
@@ -21,7 +21,8 @@ export function subscribeCorrectedUpVector(
   stores: Pick<AppStores, 'position' | 'settings' | 'tilt'>,
   listener: UpVectorListener,
 ): Unsubscribe {
-  const calibration = getActiveCalibration(stores);
+  const getActiveMount = createActiveMountGetter(stores);
+  const { calibration } = getActiveMount();
   // The estimator applies the mount yaw itself, so its inputs must not include it.
   const inputFrame = computeMountFrame({ ...calibration, mountYawDeg: 0 }, 'fusion');
   const correction = createMotionCorrection({
@@ -61,7 +62,7 @@ export function subscribeCorrectedUpVector(
     if (stepCount === 0) return;
     saveLearnedMountYaw();
     const up = correction.getUp(computeSmoothingLagSec(stores.settings.getState().sensitivity));
-    if (up !== null) listener(toDeviceAxes(getActiveMountFrame(stores), up), stepCount);
+    if (up !== null) listener(toDeviceAxes(getActiveMount().frame, up), stepCount);
   }
 
   function saveLearnedMountYaw(): void {
