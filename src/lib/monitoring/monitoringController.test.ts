@@ -89,6 +89,16 @@ describe('the notice after time in the background', () => {
     expect(app.getNotices()).toMatchObject([{ title }]);
   });
 
+  it('reports the pause although the clock was set back during it', async () => {
+    const app = await startAlarmHarness();
+    app.stores.trip.setState({ state: 'running' });
+    app.lifecycle.setState('background');
+    app.clock.advanceTime(30_000);
+    app.clock.shiftEpoch(-3_600_000);
+    app.lifecycle.setState('active');
+    expect(app.getNotices()).toMatchObject([{ title: 'Alarms paused for 30 s' }]);
+  });
+
   it('names logging during a recording', async () => {
     const app = await startAlarmHarness();
     app.stores.logging.setState({ recording: RECORDING });

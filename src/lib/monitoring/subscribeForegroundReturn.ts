@@ -6,15 +6,16 @@ export function subscribeForegroundReturn(
   { clock, lifecycle }: Pick<AppServices, 'clock' | 'lifecycle'>,
   listener: (backgroundDurationMs: number) => void,
 ): Unsubscribe {
-  // Epoch time, because the monotonic clock stops while a locked phone sleeps.
-  let startEpochMs: number | null = null;
+  let start: { epochMs: number; monotonicMs: number } | null = null;
 
   return lifecycle.subscribe((state) => {
+    const now = { epochMs: clock.getEpochMs(), monotonicMs: clock.getMonotonicMs() };
     if (state === 'background') {
-      startEpochMs ??= clock.getEpochMs();
-    } else if (startEpochMs !== null) {
-      listener(clock.getEpochMs() - startEpochMs);
-      startEpochMs = null;
+      start ??= now;
+    } else if (start !== null) {
+      // The monotonic clock stops while a locked phone sleeps, and the wall clock can be set back.
+      listener(Math.max(now.epochMs - start.epochMs, now.monotonicMs - start.monotonicMs));
+      start = null;
     }
   });
 }

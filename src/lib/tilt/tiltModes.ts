@@ -9,6 +9,10 @@ const SENSOR_BY_MODE: Record<TiltMode, keyof MotionAvailability> = {
   fusion: 'deviceMotion',
 };
 
+export function isAccelerometerMode(mode: TiltMode): boolean {
+  return SENSOR_BY_MODE[mode] === 'accelerometer';
+}
+
 export function isModeAvailable(mode: TiltMode, availability: MotionAvailability): boolean {
   return availability[SENSOR_BY_MODE[mode]];
 }

@@ -1,5 +1,5 @@
 import type { AppServices } from '../../services/AppServices';
-import type { Vector3 } from '../../services/types';
+import type { Unsubscribe, Vector3 } from '../../services/types';
 import { createWatchdog } from '../../utils/watchdog';
 import { createActiveMountGetter } from '../calibration/activeMount';
 import { toVehicleFrame } from '../calibration/mountFrame';
@@ -8,6 +8,7 @@ import type { Controller } from '../runtime/Controller';
 import { advanceAngleFilter, type AngleFilterState } from './angleFilter';
 import { subscribeCorrectedUpVector } from './correctedUpVectorSource';
 import { computeTiltAngles, getRollSign } from './tiltAngles';
+import { isAccelerometerMode } from './tiltModes';
 import { STALL_TIMEOUT_MS, type TiltMode } from './tiltState';
 import { subscribeUpVector } from './upVectorSource';
 
@@ -23,9 +24,10 @@ export function startTiltPipeline(
   { mode, usesMotionCorrection }: TiltPipelineOptions,
 ): Controller {
   const getActiveMount = createActiveMountGetter(stores);
-  const watchdog = createWatchdog(clock, STALL_TIMEOUT_MS, publishStall);
+  const watchdog = createWatchdog(clock, STALL_TIMEOUT_MS, handleStall);
   let pitchFilter: AngleFilterState | null = null;
   let rollFilter: AngleFilterState | null = null;
+  let unsubscribeFallback: Unsubscribe | null = null;
 
   function publishReading(up: Vector3, stepCount: number): void {
     const settings = stores.settings.getState();
@@ -42,22 +44,40 @@ export function startTiltPipeline(
         rollDeg: rollFilter.smoothedDeg * getRollSign(settings),
       },
       deviceVectors: { up, vehicleForward: frame.forward },
+      usesFallbackSensor: unsubscribeFallback !== null,
     });
   }
 
-  function publishStall(): void {
+  function handleStall(): void {
     pitchFilter = null;
     rollFilter = null;
+    if (!isAccelerometerMode(mode)) startFallback();
     stores.tilt.setState({ status: 'stalled', reading: null, deviceVectors: null });
+  }
+
+  /** Device motion can stop alone: on Android it does when the phone's clock is set back. */
+  function startFallback(): void {
+    unsubscribeFallback ??= subscribeUpVector(motion, 'accel', publishReading);
+  }
+
+  function stopFallback(): void {
+    unsubscribeFallback?.();
+    unsubscribeFallback = null;
+  }
+
+  function handleModeUpVector(up: Vector3, stepCount: number): void {
+    stopFallback();
+    publishReading(up, stepCount);
   }
 
   watchdog.restartTimeout();
   const unsubscribe = usesMotionCorrection
-    ? subscribeCorrectedUpVector(motion, stores, publishReading)
-    : subscribeUpVector(motion, mode, publishReading);
+    ? subscribeCorrectedUpVector(motion, stores, handleModeUpVector)
+    : subscribeUpVector(motion, mode, handleModeUpVector);
   return {
     dispose() {
       unsubscribe();
+      stopFallback();
       watchdog.cancelTimeout();
     },
   };

@@ -32,6 +32,8 @@ export interface TiltState {
   availability: MotionAvailability | null;
   /** The mode in use: the chosen one, or `accel` if its sensor is missing. */
   activeMode: TiltMode;
+  /** Whether the accelerometer gave the newest reading, because the mode's own sensor has stalled. */
+  usesFallbackSensor: boolean;
   screenOrientation: ScreenOrientation;
   /** Defines zero without a calibration. It follows a lock or a turn of the phone, but no lean. */
   uncalibratedOrientation: ScreenOrientation;
@@ -45,6 +47,7 @@ export const INITIAL_TILT_STATE: TiltState = {
   deviceVectors: null,
   availability: null,
   activeMode: 'fusion',
+  usesFallbackSensor: false,
   screenOrientation: 'portrait',
   uncalibratedOrientation: 'portrait',
   cradleTurnCount: 0,

@@ -2,6 +2,7 @@ import type { MotionSource, VectorSample } from '../../services/MotionSource';
 import type { Unsubscribe, Vector3 } from '../../services/types';
 import { computeDotProduct, computeMeanVector, normalizeVector } from '../../utils/vectors';
 import { createStepCounter } from './stepCounter';
+import { isAccelerometerMode } from './tiltModes';
 import { SENSOR_INTERVAL_MS, TILT_STEP_MS, type TiltMode } from './tiltState';
 
 /** Receives the unit up vector in device axes, and the number of steps since the previous call. */
@@ -43,7 +44,7 @@ function subscribeModeSensor(
   mode: TiltMode,
   listener: (sample: VectorSample) => void,
 ): Unsubscribe {
-  if (mode === 'accel' || mode === 'flat') {
+  if (isAccelerometerMode(mode)) {
     return motion.subscribeAccelerometer(SENSOR_INTERVAL_MS, listener);
   }
   return motion.subscribeDeviceMotion(

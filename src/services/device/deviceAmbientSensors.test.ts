@@ -3,6 +3,7 @@ import { Barometer, Magnetometer } from 'expo-sensors';
 import { createDeviceBarometerSource } from './deviceBarometerSource';
 import { createDeviceMagnetometerSource } from './deviceMagnetometerSource';
 
+jest.useFakeTimers();
 jest.mock('expo-sensors', () => ({
   Barometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
   Magnetometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() },

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { matchVector } from '../../../tests/support/tiltMatchers';
 import { createDeviceMotionSource } from './deviceMotionSource';
 
+jest.useFakeTimers();
 jest.mock('expo-sensors', () => {
   const { createSensorMock } = jest.requireActual('../../../tests/support/createSensorMock');
   return {

@@ -6,27 +6,26 @@ import { scaleVector } from '../../utils/vectors';
 import type { MotionSource, VectorSample } from '../MotionSource';
 import type { Unsubscribe } from '../types';
 import { createDeviceMotionConverter, toVector } from './deviceMotionEvents';
+import { subscribeSensor } from './subscribeSensor';
 
 /** Both platforms report in g. A phone lying face up reads z = +1 on Android and z = −1 on iOS. */
 const ACCELEROMETER_SCALE = Platform.OS === 'ios' ? -STANDARD_GRAVITY_MPS2 : STANDARD_GRAVITY_MPS2;
 /** Android drops a sample that arrives exactly on the interval, which would halve a 50 Hz sensor. */
 const INTERVAL_MARGIN_MS = Platform.OS === 'android' ? 2 : 0;
 
-function subscribeSensor<Measurement>(
+function subscribeMotionSensor<Measurement>(
   sensor: DeviceSensor<Measurement>,
   intervalMs: number,
   listener: (measurement: Measurement) => void,
 ): Unsubscribe {
-  sensor.setUpdateInterval(intervalMs - INTERVAL_MARGIN_MS);
-  const subscription = sensor.addListener(listener);
-  return () => subscription.remove();
+  return subscribeSensor(sensor, intervalMs - INTERVAL_MARGIN_MS, listener);
 }
 
 function subscribeAndroidGyroscope(
   intervalMs: number,
   listener: (sample: VectorSample) => void,
 ): Unsubscribe {
-  return subscribeSensor(Gyroscope, intervalMs, (event) =>
+  return subscribeMotionSensor(Gyroscope, intervalMs, (event) =>
     listener({ timestampSec: event.timestamp, vector: toVector(event) }),
   );
 }
@@ -36,7 +35,7 @@ function subscribeIosGyroscope(
   intervalMs: number,
   listener: (sample: VectorSample) => void,
 ): Unsubscribe {
-  return subscribeSensor(DeviceMotion, intervalMs, ({ rotationRate }) => {
+  return subscribeMotionSensor(DeviceMotion, intervalMs, ({ rotationRate }) => {
     if (rotationRate === null) return;
     const { gamma: x, beta: y, alpha: z, timestamp } = rotationRate;
     listener({ timestampSec: timestamp, vector: [toRadians(x), toRadians(y), toRadians(z)] });
@@ -55,7 +54,7 @@ export function createDeviceMotionSource(): MotionSource {
       return { accelerometer, gyroscope, deviceMotion };
     },
     subscribeAccelerometer: (intervalMs, listener) =>
-      subscribeSensor(Accelerometer, intervalMs, (event) =>
+      subscribeMotionSensor(Accelerometer, intervalMs, (event) =>
         listener({
           timestampSec: event.timestamp,
           vector: scaleVector(toVector(event), ACCELEROMETER_SCALE),
@@ -64,7 +63,7 @@ export function createDeviceMotionSource(): MotionSource {
     subscribeGyroscope: Platform.OS === 'ios' ? subscribeIosGyroscope : subscribeAndroidGyroscope,
     subscribeDeviceMotion(intervalMs, listener) {
       const convertEvent = createDeviceMotionConverter();
-      return subscribeSensor(DeviceMotion, intervalMs, (event) => {
+      return subscribeMotionSensor(DeviceMotion, intervalMs, (event) => {
         const sample = convertEvent(event);
         if (sample !== null) listener(sample);
       });
