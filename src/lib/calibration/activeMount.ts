@@ -34,7 +34,3 @@ export function createActiveMountGetter(stores: MountStores): () => ActiveMount 
     return cache.mount;
   };
 }
-
-export function getActiveMountFrame(stores: MountStores): MountFrame {
-  return computeMountFrame(getActiveCalibration(stores), stores.tilt.getState().activeMode);
-}

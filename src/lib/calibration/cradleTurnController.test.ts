@@ -36,6 +36,16 @@ describe('a phone turned in its cradle', () => {
     expect(app.stores.extremes.getState().maxRoll).toBe(15);
   });
 
+  it('asks for Set level if vibration keeps crossing the limit of a lean', async () => {
+    const app = await startTiltHarness({
+      mount: { reclineDeg: 39 },
+      settings: { mode: 'accel' },
+      controls: { vibrationMps2: 1.5 },
+    });
+    await app.movePhone({ orientation: 'landscape' });
+    expect(app.getNoticeIds()).toEqual(['screenTurned']);
+  });
+
   it('moves the default zero if there is no calibration', async () => {
     const app = await startTiltHarness({
       mount: { reclineDeg: 30 },

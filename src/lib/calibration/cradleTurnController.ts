@@ -44,6 +44,7 @@ export function startCradleTurnController(
   /** The steepest recline seen without a calibration. The mount's own recline is no steeper. */
   let maxReclineDeg = 0;
   let currentTurn: CradleTurn = 'none';
+  let turnStartMs = 0;
   let cancelConfirmation: Unsubscribe | null = null;
 
   function classifyUpVector(up: Vector3, { activeMode, screenOrientation }: TiltState): CradleTurn {
@@ -83,10 +84,20 @@ export function startCradleTurnController(
       dismissNotice(stores.notices, SCREEN_TURNED_NOTICE.id);
     }
     const turn = detectTurn(tilt);
-    if (turn === currentTurn) return;
+    if (turn !== currentTurn) scheduleConfirmation(turn);
+  }
+
+  function scheduleConfirmation(turn: CradleTurn): void {
+    if (currentTurn === 'none') turnStartMs = clock.getMonotonicMs();
     currentTurn = turn;
     cancelConfirmation?.();
-    if (turn !== 'none') cancelConfirmation = clock.startTimeout(confirmTurn, TURN_CONFIRMATION_MS);
+    if (turn === 'none') return;
+    // Vibration can alternate `turned` and `ambiguous`, which must not postpone the notice.
+    const elapsedMs = turn === 'ambiguous' ? clock.getMonotonicMs() - turnStartMs : 0;
+    cancelConfirmation = clock.startTimeout(
+      confirmTurn,
+      Math.max(0, TURN_CONFIRMATION_MS - elapsedMs),
+    );
   }
 
   const unsubscribe = combineSubscriptions([

@@ -37,6 +37,13 @@ const ROLLOVER_SCENARIOS = {
     await tipVehicle(app);
     return app;
   },
+  async 'just after it has stopped'() {
+    const app = await startAtSpeed(1);
+    app.simulator.setPose({ speedMps: 0 });
+    await app.advanceTime(2500);
+    await tipVehicle(app);
+    return app;
+  },
   async 'from a sustained lean'() {
     const app = await startAtSpeed(0);
     await app.moveVehicle({ rollDeg: 35 });

@@ -11,6 +11,8 @@ const MIN_UPRIGHT_DURATION_MS = 500;
 const MAX_TURN_LEAN_DURATION_MS = 2000;
 /** A slow crawl. A parked receiver reports less. */
 const MIN_MOVING_SPEED_MPS = 0.5;
+/** Soft ground can give way just after the vehicle has stopped on it. */
+const MIN_PARKED_DURATION_MS = 3000;
 const MIN_IMPACT_MPS2 = 1.8 * STANDARD_GRAVITY_MPS2;
 /** A vehicle takes 100 ms or more to stop on the ground. A cradle's detent takes one sample. */
 const MIN_IMPACT_SAMPLE_COUNT = 3;
@@ -29,6 +31,8 @@ export interface RolloverEvidence {
   uprightUp: Vector3 | null;
   /** The length of the current run of upright readings. */
   uprightDurationMs: number;
+  /** The time since the vehicle last moved. */
+  stoppedDurationMs: number;
   leanDurationMs: number;
   wasMoving: boolean;
   /** Consecutive samples over `MIN_IMPACT_MPS2`. It stays at `MIN_IMPACT_SAMPLE_COUNT`. */
@@ -40,6 +44,7 @@ export interface RolloverEvidence {
 export const NO_EVIDENCE: RolloverEvidence = {
   uprightUp: null,
   uprightDurationMs: 0,
+  stoppedDurationMs: Infinity,
   leanDurationMs: 0,
   wasMoving: false,
   impactSampleCount: 0,
@@ -61,15 +66,18 @@ export function addUpVector(
 ): RolloverEvidence {
   const attitude = classifyAttitude(up, frame);
   const isMoving = speedMps !== null && speedMps >= MIN_MOVING_SPEED_MPS;
+  const stoppedDurationMs = isMoving ? 0 : evidence.stoppedDurationMs + TILT_STEP_MS;
+  const wasMoving = stoppedDurationMs < MIN_PARKED_DURATION_MS;
   const uprightDurationMs = attitude === 'upright' ? evidence.uprightDurationMs + TILT_STEP_MS : 0;
   if (uprightDurationMs >= MIN_UPRIGHT_DURATION_MS) {
-    return { ...NO_EVIDENCE, uprightUp: up, uprightDurationMs, wasMoving: isMoving };
+    return { ...NO_EVIDENCE, uprightUp: up, uprightDurationMs, stoppedDurationMs, wasMoving };
   }
   return {
     ...evidence,
     uprightDurationMs,
+    stoppedDurationMs,
     leanDurationMs: evidence.leanDurationMs + (attitude === 'leaning' ? TILT_STEP_MS : 0),
-    wasMoving: evidence.wasMoving || isMoving,
+    wasMoving: evidence.wasMoving || wasMoving,
     drivingFixCount: attitude === 'overturned' ? evidence.drivingFixCount : 0,
   };
 }
