@@ -69,6 +69,15 @@ describe('startTripController', () => {
     expect(getTrip().elapsedMs).toBe(11_000);
   });
 
+  it('counts the time for which a locked phone slept', async () => {
+    const { advanceTime, clock, getTrip, lifecycle } = await startRunningTrip();
+    lifecycle.setState('background');
+    clock.shiftEpoch(600_000);
+    lifecycle.setState('active');
+    await advanceTime(1000);
+    expect(getTrip().elapsedMs).toBe(611_000);
+  });
+
   it('pauses when location permission is withdrawn', async () => {
     const harness = await startRunningTrip();
     harness.location.permission = 'denied';

@@ -1,6 +1,7 @@
 import type { AppServices } from '../../services/AppServices';
 import type { LocationFix } from '../../services/LocationSource';
 import type { Unsubscribe } from '../../services/types';
+import { createSleepAwareClock } from '../../utils/sleepAwareClock';
 import { isPermissionMissing } from '../position/positionStatus';
 import type { AppStores } from '../runtime/appStores';
 import type { Controller } from '../runtime/Controller';
@@ -16,15 +17,16 @@ export interface TripController extends Controller {
 }
 
 export function startTripController(
-  { clock }: Pick<AppServices, 'clock'>,
+  { clock, lifecycle }: Pick<AppServices, 'clock' | 'lifecycle'>,
   { position, trip }: Pick<AppStores, 'position' | 'trip'>,
 ): TripController {
-  /** While the trip runs, `elapsedMs` is the monotonic time since this origin. */
+  const { getTimeMs, setBackground } = createSleepAwareClock(clock);
+  /** While the trip runs, `elapsedMs` is the time since this origin. */
   let originMs = 0;
   let cancelTick: Unsubscribe | null = null;
 
   const isRunning = (): boolean => trip.getState().state === 'running';
-  const getElapsedMs = (): number => Math.round(clock.getMonotonicMs() - originMs);
+  const getElapsedMs = (): number => getTimeMs() - originMs;
 
   /** Ticks on whole seconds of the trip. A fixed interval would drift and skip displayed seconds. */
   function scheduleTick(): void {
@@ -37,7 +39,7 @@ export function startTripController(
 
   function startTrip(): void {
     if (isRunning()) return;
-    originMs = clock.getMonotonicMs() - trip.getState().elapsedMs;
+    originMs = getTimeMs() - trip.getState().elapsedMs;
     scheduleTick();
     trip.setState({ state: 'running', lastFix: null });
   }
@@ -61,6 +63,9 @@ export function startTripController(
   // A trip stored as running was interrupted by the app closing.
   if (isRunning()) trip.setState({ state: 'paused' });
 
+  const unsubscribeLifecycle = lifecycle.subscribe((state) =>
+    setBackground(state === 'background'),
+  );
   const unsubscribePosition = position.subscribe(({ fix, status }, previous) => {
     // Without permission the trip's controls are hidden, so the user could not pause it.
     if (isPermissionMissing(status)) pauseTrip();
@@ -73,6 +78,7 @@ export function startTripController(
     resetTrip,
     dispose() {
       cancelTick?.();
+      unsubscribeLifecycle();
       unsubscribePosition();
     },
   };

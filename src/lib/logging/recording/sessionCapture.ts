@@ -1,11 +1,11 @@
 import type { AppServices } from '../../../services/AppServices';
 import { combineSubscriptions } from '../../../utils/combineSubscriptions';
+import { createSleepAwareClock } from '../../../utils/sleepAwareClock';
 import { startTurnRollback } from '../../calibration/turnRollback';
 import type { AppStores } from '../../runtime/appStores';
 import type { Controller } from '../../runtime/Controller';
 import { createMeasurement } from './measurement';
 import { createSessionBuffer, type SessionBuffer } from './sessionBuffer';
-import { createSessionClock } from './sessionClock';
 
 export type CaptureServices = Pick<AppServices, 'clock' | 'lifecycle' | 'system'>;
 export type CaptureStores = Pick<AppStores, 'alarms' | 'position' | 'settings' | 'tilt'>;
@@ -24,7 +24,7 @@ export function startSessionCapture(
   { clock, lifecycle, system }: CaptureServices,
   stores: CaptureStores,
 ): SessionCapture {
-  const { startedAtMs, getTimeMs, setBackground } = createSessionClock(clock);
+  const { startedAtMs, getTimeMs, setBackground } = createSleepAwareClock(clock);
   const { logIntervalSec, driverSide } = stores.settings.getState();
   const sessionId = system.createUuid();
   const buffer = createSessionBuffer({

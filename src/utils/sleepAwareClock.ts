@@ -1,6 +1,6 @@
-import type { Clock } from '../../../services/Clock';
+import type { Clock } from '../services/Clock';
 
-interface SessionClock {
+interface SleepAwareClock {
   startedAtMs: number;
   /** Epoch time that never runs backwards, whatever happens to the phone's date and time. */
   getTimeMs: () => number;
@@ -11,7 +11,7 @@ interface SessionClock {
  * Counts from the start time on the monotonic clock. That clock stops while the phone sleeps, so
  * in the background, time that only the wall clock has counted is added.
  */
-export function createSessionClock(clock: Clock): SessionClock {
+export function createSleepAwareClock(clock: Clock): SleepAwareClock {
   const startedAtMs = clock.getEpochMs();
   let originMs = startedAtMs - clock.getMonotonicMs();
   /** The difference between the two clocks when last compared. Null in the foreground. */

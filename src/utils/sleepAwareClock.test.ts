@@ -1,19 +1,19 @@
-import { createFakeClock } from '../../../../dev/fakes/fakeClock';
-import { createSessionClock } from './sessionClock';
+import { createFakeClock } from '../../dev/fakes/fakeClock';
+import { createSleepAwareClock } from './sleepAwareClock';
 
 /** Returns the elapsed time after 1 s in the background in which the wall clock also jumped. */
 function measureBackgroundMs(epochJumpMs) {
   const clock = createFakeClock();
-  const sessionClock = createSessionClock(clock);
-  sessionClock.setBackground(true);
+  const sleepAwareClock = createSleepAwareClock(clock);
+  sleepAwareClock.setBackground(true);
   clock.advanceTime(1000);
   clock.shiftEpoch(epochJumpMs);
-  sessionClock.getTimeMs();
-  sessionClock.setBackground(false);
-  return sessionClock.getTimeMs() - sessionClock.startedAtMs;
+  sleepAwareClock.getTimeMs();
+  sleepAwareClock.setBackground(false);
+  return sleepAwareClock.getTimeMs() - sleepAwareClock.startedAtMs;
 }
 
-describe('createSessionClock', () => {
+describe('createSleepAwareClock', () => {
   it('counts the time for which the phone slept once', () => {
     expect(measureBackgroundMs(600_000)).toBe(601_000);
   });
