@@ -49,6 +49,18 @@ describe('the delay', () => {
     expect(app.getSound()).toBe('playing');
   });
 
+  it('ends in a sound during a stall although its timer fires early', async () => {
+    const app = await startDelayedHarness();
+    const { startTimeout } = app.clock;
+    jest
+      .spyOn(app.clock, 'startTimeout')
+      .mockImplementationOnce((callback, delayMs) => startTimeout(callback, delayMs - 1));
+    app.emitReading(DANGER_ROLL);
+    app.stallSensor();
+    app.clock.advanceTime(DELAY_MS);
+    expect(app.getSound()).toBe('playing');
+  });
+
   it('ends at once when it is set below the time already spent in danger', async () => {
     const app = await startDelayedHarness();
     app.holdReading(DANGER_ROLL, 1000);
