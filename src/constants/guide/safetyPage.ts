@@ -31,7 +31,7 @@ Sidehill measures the angle. It can’t know where your vehicle tips, and a roll
 2. Slow down smoothly, and stop where it is safe.
 3. Look at the line on foot, or ask a spotter, before you go on.
 
-Change settings only while parked. With the screen on **Auto**, a vehicle lying on its side is taken for a turned phone and can read level. The gauge recovers once the vehicle is upright.
+Change settings only while parked. If the vehicle ends up on its side, the alarm goes on until you tap **Mute**. Leave **Set level** alone until you are back on level ground.
 `,
     },
     {
@@ -40,7 +40,7 @@ Change settings only while parked. With the screen on **Auto**, a vehicle lying 
 1. Treat **Sensor stalled** as unknown, never as safe. Sidehill can’t see a new lean.
 2. Stop, then close Sidehill and open it again.
 
-An alarm that was already sounding goes on until you tap **Mute**. On Android, setting the clock back also stalls the sensor.
+An alarm that was already sounding goes on until you tap **Mute**. If the gauge says **Using the accelerometer**, alarms still work, but trust the reading only when parked or crawling.
 `,
     },
   ],

@@ -14,7 +14,7 @@ export const TRIP_PAGE: GuidePage = {
 
 GPS needs open sky, but no mobile signal. Tilt and alarms work without either.
 
-Keep Sidehill on screen. A stretch driven with it hidden counts as a straight line, and the timer can stop while the phone sleeps.
+Keep Sidehill on screen. A stretch driven with it hidden counts as a straight line.
 `,
     },
     {
