@@ -6,7 +6,12 @@ import Svg, { Path } from 'react-native-svg';
 import { useSettings } from '../../hooks/useSettings';
 import { useSmoothRotation } from '../../hooks/useSmoothRotation';
 import type { AlarmLevel } from '../../lib/alarms/alarmState';
-import { DIAL_VIEW_BOX } from '../../lib/gauge/dialGeometry';
+import {
+  computeMinVisibleTurnDeg,
+  DIAL_VIEW_BOX,
+  DIAL_WIDTH,
+  POINTER_RADIUS,
+} from '../../lib/gauge/dialGeometry';
 import { PLAIN_GAUGE_PALETTE, type GaugePalette } from '../../lib/gauge/gaugePalette';
 import { getClockwiseSign } from '../../lib/gauge/tiltDirection';
 import { TILT_STEP_MS, type TiltAxis } from '../../lib/tilt/tiltState';
@@ -14,10 +19,10 @@ import { VehicleImage } from '../vehicles/VehicleImage';
 import { DialFace } from './DialFace';
 
 const GROUND_RADIUS = 66;
-const POINTERS_PATH = 'M90 0l-11-5.5v11zM-90 0l11-5.5v11z';
+const POINTERS_PATH = `M${POINTER_RADIUS} 0l-11-5.5v11zM${-POINTER_RADIUS} 0l11-5.5v11z`;
 const NO_READING_OPACITY = 0.2;
 
-/** In dial units, of which the dial is 200 wide. */
+/** In the units of `DIAL_VIEW_BOX`. */
 const VEHICLE_PLACEMENTS = {
   roll: { view: 'rear', width: 82, groundY: 38 },
   pitch: { view: 'side', width: 122, groundY: 30 },
@@ -43,7 +48,7 @@ export function TiltDial({
   children,
 }: TiltDialProps): ReactElement {
   const clockwiseSign = useSettings(({ driverSide }) => getClockwiseSign(axis, driverSide));
-  const rotationDeg = useSmoothRotation(angleDeg, TILT_STEP_MS);
+  const rotationDeg = useSmoothRotation(angleDeg, TILT_STEP_MS, computeMinVisibleTurnDeg(size));
   const turnStyle = useAnimatedStyle(() => ({
     opacity: angleDeg.get() === null ? NO_READING_OPACITY : 1,
     transform: [{ rotate: `${(clockwiseSign * rotationDeg.get()).toFixed(2)}deg` }],
@@ -51,7 +56,7 @@ export function TiltDial({
 
   const { view, width, groundY } = VEHICLE_PLACEMENTS[axis];
   const { indicator } = palette[level];
-  const pointsPerUnit = size / 200;
+  const pointsPerUnit = size / DIAL_WIDTH;
   const groundX = Math.sqrt(GROUND_RADIUS ** 2 - groundY ** 2);
   const groundLinePath = `M${-groundX} ${groundY}H${groundX}`;
   return (

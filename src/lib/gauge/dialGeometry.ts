@@ -1,12 +1,23 @@
-import { toRadians } from '../../utils/math';
+import { toDegrees, toRadians } from '../../utils/math';
 
 /** The dial is drawn in a square from -100 to 100. Angles are clockwise from three o'clock. */
 export const DIAL_VIEW_BOX = '-100 -100 200 200';
+export const DIAL_WIDTH = 200;
 export const DIAL_RADIUS = 96;
+export const POINTER_RADIUS = 90;
 export const SCALE_RANGE_DEG = 60;
 
 /** The scale is drawn twice, once for each of the two pointers. */
 export const POINTER_ANGLES_DEG = [0, 180];
+
+/** At arm's length one point spans under a minute of arc, which is the eye's resolution. */
+const MIN_VISIBLE_MOVE_POINTS = 1;
+
+/** Returns the smallest turn that visibly moves the pointers of a dial of `dialSize` points. */
+export function computeMinVisibleTurnDeg(dialSize: number): number {
+  const pointerRadiusPoints = (dialSize * POINTER_RADIUS) / DIAL_WIDTH;
+  return toDegrees(MIN_VISIBLE_MOVE_POINTS / pointerRadiusPoints);
+}
 
 export function computeDialPoint(angleDeg: number, radius: number): { x: number; y: number } {
   return { x: radius * Math.cos(toRadians(angleDeg)), y: radius * Math.sin(toRadians(angleDeg)) };
