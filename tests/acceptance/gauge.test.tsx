@@ -6,6 +6,7 @@ import { UPRIGHT_MOUNT } from '../../dev/simulator/phoneMount';
 import * as gaugeCardModule from '../../src/components/gauge/GaugeCard';
 import * as gaugeHeaderModule from '../../src/components/gauge/GaugeHeader';
 import * as gaugeTextModule from '../../src/components/gauge/GaugeText';
+import * as tiltStringModule from '../../src/components/gauge/TiltString';
 import * as vehicleImageModule from '../../src/components/vehicles/VehicleImage';
 import { renderApp } from '../support/renderApp';
 
@@ -117,14 +118,15 @@ describe('samples that change only the roll number', () => {
     return renderSpy.mock.calls.map(([props]) => props);
   }
 
-  test('render no other text', async () => {
-    const renderedProps = await recordRenders(gaugeTextModule, 'GaugeText');
-    expect(new Set(renderedProps.map(({ testID }) => testID))).toEqual(new Set(['roll-value']));
+  test('render no other number', async () => {
+    const renderedProps = await recordRenders(tiltStringModule, 'TiltString');
+    expect(new Set(renderedProps.map(({ axis }) => axis))).toEqual(new Set(['roll']));
   });
 
   test.each([
     ['GaugeHeader', gaugeHeaderModule],
     ['GaugeCard', gaugeCardModule],
+    ['GaugeText', gaugeTextModule],
     ['VehicleImage', vehicleImageModule],
   ])('do not render %s', async (componentName, componentModule) => {
     expect(await recordRenders(componentModule, componentName)).toEqual([]);

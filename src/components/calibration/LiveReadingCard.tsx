@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTiltAngleValue } from '../../hooks/useTiltAngleValue';
-import { useTiltText } from '../../hooks/useTiltText';
+import { useTiltSelection } from '../../hooks/useTiltSelection';
 import { AXIS_LABELS } from '../../lib/gauge/tiltDirection';
 import type { TiltAxis } from '../../lib/tilt/tiltState';
 import { formatDegrees } from '../../utils/formatters';
@@ -39,7 +39,7 @@ function AxisPreview({ axis }: AxisProps): ReactElement {
 }
 
 function AxisReadout({ axis }: AxisProps): ReactElement {
-  const angleText = useTiltText(axis, formatDegrees);
+  const angleText = useTiltSelection(axis, formatDegrees);
   return <StatTile label={AXIS_LABELS[axis]} value={angleText} style={styles.readout} />;
 }
 

@@ -1,30 +1,35 @@
 import type { ReactElement } from 'react';
 
 import { useSettings } from '../../hooks/useSettings';
-import { useTiltText } from '../../hooks/useTiltText';
-import { computeNumberFitScale } from '../../lib/gauge/tiltCardLayout';
+import { useTiltSelection } from '../../hooks/useTiltSelection';
+import { computeNumberFitScale, NUMBER_WIDTH_EM } from '../../lib/gauge/tiltCardLayout';
 import type { TiltAxis } from '../../lib/tilt/tiltState';
 import { formatTilt } from '../../utils/formatters';
-import { GaugeText } from './GaugeText';
+import { Readout, type ReadoutAlignment } from './Readout';
+import { TiltString } from './TiltString';
 
 interface AngleNumberProps {
   axis: TiltAxis;
   color: string;
   fontSize: number;
+  textAlign: ReadoutAlignment;
   testID?: string;
 }
 
-export function AngleNumber({ axis, color, fontSize, testID }: AngleNumberProps): ReactElement {
+export function AngleNumber({ axis, fontSize, ...textProps }: AngleNumberProps): ReactElement {
   const unit = useSettings(({ units }) => units.angle);
-  const text = useTiltText(axis, (angleDeg) => formatTilt(angleDeg, unit));
+  const formatAngle = (angleDeg: number | null): string => formatTilt(angleDeg, unit);
+  const fitScale = useTiltSelection(axis, (angleDeg) =>
+    computeNumberFitScale(formatAngle(angleDeg)),
+  );
   return (
-    <GaugeText
-      testID={testID}
+    <Readout
+      {...textProps}
       variant="numberDisplay"
-      color={color}
-      fontSize={fontSize * computeNumberFitScale(text)}
+      fontSize={fontSize * fitScale}
+      widthEm={NUMBER_WIDTH_EM / fitScale}
     >
-      {text}
-    </GaugeText>
+      <TiltString axis={axis} formatAngle={formatAngle} />
+    </Readout>
   );
 }

@@ -83,7 +83,7 @@ function PreviewCard({
         >
           {AXIS_LABELS[axis]}
         </GaugeText>
-        <AngleNumber axis={axis} color={palette.ok.number} fontSize={fontSize} />
+        <AngleNumber axis={axis} color={palette.ok.number} fontSize={fontSize} textAlign="center" />
       </View>
     </GaugeCard>
   );

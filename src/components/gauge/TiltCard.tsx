@@ -8,8 +8,6 @@ import type { GaugePalette } from '../../lib/gauge/gaugePalette';
 import {
   CARD_BORDER_WIDTH,
   CARD_METRICS,
-  NUMBER_HEIGHT_EM,
-  NUMBER_WIDTH_EM,
   type TiltCardLayout,
 } from '../../lib/gauge/tiltCardLayout';
 import type { TiltAxis } from '../../lib/tilt/tiltState';
@@ -17,8 +15,8 @@ import { PressableArea } from '../common/PressableArea';
 import { AngleNumber } from './AngleNumber';
 import { AxisLabel } from './AxisLabel';
 import { DirectionText } from './DirectionText';
-import { ExtremeBadges } from './ExtremeBadges';
-import { ExtremeDots } from './ExtremeDots';
+import { ExtremeBadge } from './ExtremeBadge';
+import { ExtremeDot } from './ExtremeDot';
 import { GaugeCard } from './GaugeCard';
 import { GradeText } from './GradeText';
 import { IndicatorBar } from './IndicatorBar';
@@ -48,10 +46,6 @@ export function TiltCard({
   // The padding makes up for the thinner border, so that nothing moves when the level changes.
   const borderWidth = level === 'ok' ? 1 : CARD_BORDER_WIDTH;
   const padding = CARD_METRICS.padding * scale + CARD_BORDER_WIDTH - borderWidth;
-  const numberSize = {
-    width: NUMBER_WIDTH_EM * numberFontSize,
-    height: NUMBER_HEIGHT_EM * numberFontSize,
-  };
 
   return (
     <GaugeCard
@@ -69,7 +63,8 @@ export function TiltCard({
             level={level}
             palette={gaugePalette}
           >
-            <ExtremeDots axis={axis} dialSize={dialSize} />
+            <ExtremeDot axis={axis} kind="max" dialSize={dialSize} />
+            <ExtremeDot axis={axis} kind="min" dialSize={dialSize} />
           </TiltDial>
         }
         label={<AxisLabel {...partProps} level={level} />}
@@ -77,23 +72,31 @@ export function TiltCard({
           <PressableArea
             accessibilityHint="Resets min and max"
             onPress={onPressNumber}
-            style={[styles.number, numberSize, layout.form === 'tall' && styles.centeredNumber]}
+            style={styles.number}
           >
             <AngleNumber
               testID={`${axis}-value`}
               axis={axis}
               color={palette.number}
               fontSize={numberFontSize}
+              textAlign={layout.form === 'tall' ? 'center' : 'right'}
             />
           </PressableArea>
         }
         description={
           <>
             <DirectionText {...partProps} />
-            {axis === 'pitch' && <GradeText {...partProps} />}
+            {axis === 'pitch' && (
+              <GradeText {...partProps} textAlign={layout.form === 'wide' ? 'right' : 'center'} />
+            )}
           </>
         }
-        badges={<ExtremeBadges {...partProps} />}
+        badges={
+          <>
+            <ExtremeBadge {...partProps} kind="max" />
+            <ExtremeBadge {...partProps} kind="min" />
+          </>
+        }
       />
       <IndicatorBar {...partProps} width={layout.contentWidth} />
     </GaugeCard>
@@ -102,6 +105,5 @@ export function TiltCard({
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
-  number: { alignItems: 'flex-end', justifyContent: 'center', minHeight: sizes.touchTarget },
-  centeredNumber: { alignItems: 'center' },
+  number: { justifyContent: 'center', minHeight: sizes.touchTarget },
 });

@@ -1,4 +1,5 @@
 import type { Size } from '../../utils/geometry';
+import { LINE_HEIGHT_EM } from './textMetrics';
 
 export interface TiltCardLayout {
   /**
@@ -28,7 +29,6 @@ export const CARD_BORDER_WIDTH = 2;
 
 /** The width of "−23.4°" in the numeric font. Longer text is scaled down to this width. */
 export const NUMBER_WIDTH_EM = 2.64;
-export const NUMBER_HEIGHT_EM = 1.2;
 const NUMBER_CHARACTER_COUNT = 6;
 const DIGIT_WIDTH_EM = 0.51;
 
@@ -77,7 +77,7 @@ function computeCompactLayout(card: Size): TiltCardLayout {
   const dialSize = Math.min(space.height, space.width / 2);
   const numberFontSize = Math.min(
     (space.width - dialSize) / NUMBER_WIDTH_EM,
-    space.height / NUMBER_HEIGHT_EM,
+    space.height / LINE_HEIGHT_EM,
   );
   return { form: 'compact', scale, contentWidth: space.width, dialSize, numberFontSize };
 }
@@ -91,7 +91,7 @@ function computeTallLayout(card: Size): TiltCardLayout {
   const dialSize = Math.min(space.width, 0.7 * space.height);
   const numberFontSize = Math.min(
     space.width / NUMBER_WIDTH_EM,
-    (space.height - dialSize) / NUMBER_HEIGHT_EM,
+    (space.height - dialSize) / LINE_HEIGHT_EM,
   );
   return { form: 'tall', scale, contentWidth: space.width, dialSize, numberFontSize };
 }

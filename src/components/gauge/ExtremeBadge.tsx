@@ -2,18 +2,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, typography } from '../../constants/theme';
-import { useAxisExtremes } from '../../hooks/useAxisExtremes';
+import { useExtremeAngle, type ExtremeKind } from '../../hooks/useExtremeAngle';
 import { useSettings } from '../../hooks/useSettings';
 import { CARD_METRICS } from '../../lib/gauge/tiltCardLayout';
 import { formatTilt } from '../../utils/formatters';
 import type { CardPartProps } from './CardPartProps';
 import { GaugeText } from './GaugeText';
+import { Readout } from './Readout';
 
 const BADGE_WIDTH = 100;
+/** Fits "−179.9°". */
+const VALUE_WIDTH_EM = 3.3;
 
-export function ExtremeBadges({ axis, palette, scale }: CardPartProps): ReactElement[] {
-  const { maxDeg, minDeg } = useAxisExtremes(axis);
-  const unit = useSettings(({ units }) => units.angle);
+interface ExtremeBadgeProps extends CardPartProps {
+  kind: ExtremeKind;
+}
+
+export function ExtremeBadge({ axis, kind, palette, scale }: ExtremeBadgeProps): ReactElement {
   const badgeStyle = {
     minWidth: BADGE_WIDTH * scale,
     height: CARD_METRICS.badgeHeight * scale,
@@ -21,25 +26,32 @@ export function ExtremeBadges({ axis, palette, scale }: CardPartProps): ReactEle
     borderColor: palette.track,
     backgroundColor: palette.dialFill,
   };
-  return Object.entries({ max: maxDeg, min: minDeg }).map(([name, angleDeg]) => (
-    <View key={name} accessible style={[styles.badge, badgeStyle]}>
+  return (
+    <View accessible style={[styles.badge, badgeStyle]}>
       <GaugeText
         variant="labelSmall"
         color={palette.secondaryText}
         fontSize={typography.labelSmall.fontSize * scale}
       >
-        {name}
+        {kind}
       </GaugeText>
-      <GaugeText
-        testID={`${axis}-${name}`}
+      <Readout
+        testID={`${axis}-${kind}`}
         variant="numberSmall"
         color={palette.text}
         fontSize={CARD_METRICS.textFontSize * scale}
+        widthEm={VALUE_WIDTH_EM}
+        textAlign="right"
       >
-        {formatTilt(angleDeg, unit)}
-      </GaugeText>
+        <ExtremeString axis={axis} kind={kind} />
+      </Readout>
     </View>
-  ));
+  );
+}
+
+function ExtremeString({ axis, kind }: Pick<ExtremeBadgeProps, 'axis' | 'kind'>): string {
+  const unit = useSettings(({ units }) => units.angle);
+  return formatTilt(useExtremeAngle(axis, kind), unit);
 }
 
 const styles = StyleSheet.create({

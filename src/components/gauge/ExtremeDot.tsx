@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../constants/theme';
-import { useAxisExtremes } from '../../hooks/useAxisExtremes';
+import { useExtremeAngle, type ExtremeKind } from '../../hooks/useExtremeAngle';
 import { useSettings } from '../../hooks/useSettings';
 import { computeDialPoint } from '../../lib/gauge/dialGeometry';
 import { getClockwiseSign } from '../../lib/gauge/tiltDirection';
@@ -12,34 +12,30 @@ import type { TiltAxis } from '../../lib/tilt/tiltState';
 const DOT_SIZE = 0.036;
 const DOT_ORBIT_RADIUS = 0.471;
 
-interface ExtremeDotsProps {
+interface ExtremeDotProps {
   axis: TiltAxis;
+  kind: ExtremeKind;
   dialSize: number;
 }
 
-/** Marks min and max on the rim of a dial. */
-export function ExtremeDots({ axis, dialSize }: ExtremeDotsProps): ReactElement {
-  const { maxDeg, minDeg } = useAxisExtremes(axis);
+/** Marks min or max on the rim of a dial. */
+export function ExtremeDot({ axis, kind, dialSize }: ExtremeDotProps): ReactElement | null {
+  const angleDeg = useExtremeAngle(axis, kind);
   const clockwiseSign = useSettings(({ driverSide }) => getClockwiseSign(axis, driverSide));
+  if (angleDeg === null) return null;
+
   const dotSize = DOT_SIZE * dialSize;
-  return (
-    <View style={styles.overlay}>
-      {[maxDeg, minDeg].map((angleDeg, index) => {
-        if (angleDeg === null) return null;
-        const { x, y } = computeDialPoint(clockwiseSign * angleDeg, DOT_ORBIT_RADIUS * dialSize);
-        const transform = [{ translateX: x }, { translateY: y }];
-        return (
-          <View key={index} style={[styles.dot, { width: dotSize, height: dotSize, transform }]} />
-        );
-      })}
-    </View>
-  );
+  const centerOffset = (dialSize - dotSize) / 2;
+  const { x, y } = computeDialPoint(clockwiseSign * angleDeg, DOT_ORBIT_RADIUS * dialSize);
+  const transform = [{ translateX: centerOffset + x }, { translateY: centerOffset + y }];
+  return <View style={[styles.dot, { width: dotSize, height: dotSize, transform }]} />;
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   dot: {
     position: 'absolute',
+    top: 0,
+    left: 0,
     borderWidth: 1,
     borderColor: colors.canvas,
     borderRadius: radii.pill,
