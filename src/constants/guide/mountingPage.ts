@@ -23,7 +23,7 @@ The screen stays on while you drive. Plug the phone in, and shade it so that it 
 2. Under **Screen orientation**, choose the way the phone sits. On **Auto**, a bump or a lean can flip it.
 3. Set level with the screen the right way up. On a phone lying flat, the top of the screen is taken as the front.
 
-On **Auto**, the gauge follows an upright phone that you turn in its mount. Until it does, the turn reads as a lean, so the alarm may sound for a second. Turn it in one quick movement while parked. If it could have been the vehicle tipping, the gauge keeps its reading and asks you to set level.
+On **Auto**, the gauge follows an upright phone that you turn in its mount. Until it does, the turn reads as a lean, so the alarm may sound for a second. Turn it in one quick movement. If it could have been the vehicle tipping, the gauge keeps its reading and asks you to set level.
 `,
     },
     {

@@ -51,8 +51,7 @@ export function startRolloverDetector(
 
   function handleUpVector(up: Vector3): void {
     const { frame } = getActiveMount();
-    const speedMps = getReliableSpeedMps(stores.position.getState().fix);
-    evidence = addUpVector(evidence, up, frame, speedMps);
+    evidence = addUpVector(evidence, up, frame);
     if (computeAngleBetweenDeg(up, frame.up) > IMPACT_DETECTION_TILT_DEG) startImpactDetection();
     else stopImpactDetection();
   }

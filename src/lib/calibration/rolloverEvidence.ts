@@ -9,10 +9,6 @@ import type { MountFrame } from './mountFrame';
 const MIN_UPRIGHT_DURATION_MS = 500;
 /** A hand turns the phone through the range of sideways leans in less time. */
 const MAX_TURN_LEAN_DURATION_MS = 2000;
-/** A slow crawl. A parked receiver reports less. */
-const MIN_MOVING_SPEED_MPS = 0.5;
-/** Soft ground can give way just after the vehicle has stopped on it. */
-const MIN_PARKED_DURATION_MS = 3000;
 const MIN_IMPACT_MPS2 = 1.8 * STANDARD_GRAVITY_MPS2;
 /** A vehicle takes 100 ms or more to stop on the ground. A cradle's detent takes one sample. */
 const MIN_IMPACT_SAMPLE_COUNT = 3;
@@ -31,10 +27,7 @@ export interface RolloverEvidence {
   uprightUp: Vector3 | null;
   /** The length of the current run of upright readings. */
   uprightDurationMs: number;
-  /** The time since the vehicle last moved. */
-  stoppedDurationMs: number;
   leanDurationMs: number;
-  wasMoving: boolean;
   /** Consecutive samples over `MIN_IMPACT_MPS2`. It stays at `MIN_IMPACT_SAMPLE_COUNT`. */
   impactSampleCount: number;
   /** Consecutive fixes of steady driving since the phone left the range of leans. */
@@ -44,9 +37,7 @@ export interface RolloverEvidence {
 export const NO_EVIDENCE: RolloverEvidence = {
   uprightUp: null,
   uprightDurationMs: 0,
-  stoppedDurationMs: Infinity,
   leanDurationMs: 0,
-  wasMoving: false,
   impactSampleCount: 0,
   drivingFixCount: 0,
 };
@@ -57,27 +48,21 @@ function classifyAttitude(up: Vector3, frame: MountFrame): 'upright' | 'leaning'
   return sidewaysLeanDeg > TURN_TOLERANCE_DEG ? 'leaning' : 'upright';
 }
 
-/** Adds one reading. `speedMps` is that of the current fix, or null without a good one. */
+/** Adds one reading. */
 export function addUpVector(
   evidence: RolloverEvidence,
   up: Vector3,
   frame: MountFrame,
-  speedMps: number | null,
 ): RolloverEvidence {
   const attitude = classifyAttitude(up, frame);
-  const isMoving = speedMps !== null && speedMps >= MIN_MOVING_SPEED_MPS;
-  const stoppedDurationMs = isMoving ? 0 : evidence.stoppedDurationMs + TILT_STEP_MS;
-  const wasMoving = stoppedDurationMs < MIN_PARKED_DURATION_MS;
   const uprightDurationMs = attitude === 'upright' ? evidence.uprightDurationMs + TILT_STEP_MS : 0;
   if (uprightDurationMs >= MIN_UPRIGHT_DURATION_MS) {
-    return { ...NO_EVIDENCE, uprightUp: up, uprightDurationMs, stoppedDurationMs, wasMoving };
+    return { ...NO_EVIDENCE, uprightUp: up, uprightDurationMs };
   }
   return {
     ...evidence,
     uprightDurationMs,
-    stoppedDurationMs,
     leanDurationMs: evidence.leanDurationMs + (attitude === 'leaning' ? TILT_STEP_MS : 0),
-    wasMoving: evidence.wasMoving || wasMoving,
     drivingFixCount: attitude === 'overturned' ? evidence.drivingFixCount : 0,
   };
 }
@@ -126,9 +111,6 @@ export function suggestsRollover(
     (otherUp) => otherUp !== null && hasOtherRecline(up, otherUp),
   );
   return (
-    evidence.wasMoving ||
-    evidence.leanDurationMs > MAX_TURN_LEAN_DURATION_MS ||
-    hasImpact(evidence) ||
-    hasTurnedOffAxis
+    evidence.leanDurationMs > MAX_TURN_LEAN_DURATION_MS || hasImpact(evidence) || hasTurnedOffAxis
   );
 }
