@@ -5,6 +5,7 @@ import { sizes } from '../../constants/theme';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTiltAngleValue } from '../../hooks/useTiltAngleValue';
 import type { GaugePalette } from '../../lib/gauge/gaugePalette';
+import { LINE_HEIGHT_EM } from '../../lib/gauge/textMetrics';
 import {
   CARD_BORDER_WIDTH,
   CARD_METRICS,
@@ -72,7 +73,7 @@ export function TiltCard({
           <PressableArea
             accessibilityHint="Resets min and max"
             onPress={onPressNumber}
-            style={styles.number}
+            style={[styles.number, { height: LINE_HEIGHT_EM * numberFontSize }]}
           >
             <AngleNumber
               testID={`${axis}-value`}
