@@ -158,6 +158,13 @@ describe('Backup', () => {
 });
 
 describe('Restore', () => {
+  it('does not call the log empty while it runs', async () => {
+    const app = await renderLog([]);
+    app.services.fileExchange.pickDocument = () => new Promise(() => undefined);
+    await app.pressControl('Restore');
+    expect(screen.queryByText(/No logs yet/)).toBeNull();
+  });
+
   it.each([
     { answer: 'Keep mine', expectedSensitivity: 2 },
     { answer: 'Replace mine', expectedSensitivity: 9 },

@@ -1,6 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { colors } from '../../constants/theme';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import type { CalibrationFailure } from '../../lib/calibration/calibrationController';
 import type { ProgressListener } from '../../lib/calibration/levelMeasurement';
@@ -43,16 +45,33 @@ export function MeasureButton({ label, onMeasure }: MeasureButtonProps): ReactEl
     setErrorMessage(failure && FAILURE_MESSAGES[failure]);
   }
 
+  const isMeasuring = progress !== null;
   return (
     <>
       {errorMessage !== null && <InlineError message={errorMessage} />}
-      {progress !== null && <ProgressBar accessibilityLabel="Measuring" fraction={progress} />}
-      <PillButton
-        icon="locate-outline"
-        label={progress === null ? label : 'Hold still…'}
-        isBusy={progress !== null}
-        onPress={() => void runMeasurement()}
-      />
+      <View>
+        {isMeasuring && (
+          <ProgressBar
+            accessibilityLabel="Measuring"
+            fraction={progress}
+            style={styles.progressBar}
+          />
+        )}
+        <PillButton
+          variant={isMeasuring ? 'outlined' : 'filled'}
+          icon="locate-outline"
+          label={isMeasuring ? 'Hold still…' : label}
+          isBusy={isMeasuring}
+          onPress={() => void runMeasurement()}
+          style={isMeasuring && styles.measuringButton}
+        />
+      </View>
     </>
   );
 }
+
+// The bar lies behind the button and fills it, so nothing moves while the driver holds still.
+const styles = StyleSheet.create({
+  progressBar: { position: 'absolute', width: '100%', height: '100%', opacity: 0.4 },
+  measuringButton: { borderColor: colors.accent, backgroundColor: colors.transparent },
+});

@@ -1,19 +1,21 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { usePulseStyle } from '../../hooks/usePulseStyle';
 
 interface LoadingPlaceholderProps {
   accessibilityLabel: string;
-  /** One block per card that will appear, so that the layout does not shift. */
-  blockHeights: readonly number[];
+  style?: StyleProp<ViewStyle>;
+  /** One PlaceholderCard per card that will appear, so that the layout does not shift. */
+  children: ReactNode;
 }
 
 export function LoadingPlaceholder({
   accessibilityLabel,
-  blockHeights,
+  style,
+  children,
 }: LoadingPlaceholderProps): ReactElement {
   const pulseStyle = usePulseStyle();
   return (
@@ -22,16 +24,13 @@ export function LoadingPlaceholder({
       role="progressbar"
       aria-label={accessibilityLabel}
       aria-busy
-      style={[styles.container, pulseStyle]}
+      style={[styles.container, style, pulseStyle]}
     >
-      {blockHeights.map((height, index) => (
-        <View key={index} style={[styles.block, { height }]} />
-      ))}
+      {children}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
-  block: { borderRadius: radii.lg, backgroundColor: colors.raised },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii } from '../../constants/theme';
 import { clampNumber } from '../../utils/math';
@@ -8,9 +8,14 @@ interface ProgressBarProps {
   accessibilityLabel: string;
   /** From 0 to 1. */
   fraction: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ accessibilityLabel, fraction }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  accessibilityLabel,
+  fraction,
+  style,
+}: ProgressBarProps): ReactElement {
   const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   return (
     <View
@@ -20,7 +25,7 @@ export function ProgressBar({ accessibilityLabel, fraction }: ProgressBarProps):
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, style]}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>

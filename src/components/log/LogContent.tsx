@@ -9,9 +9,9 @@ import type { LogJob } from '../../hooks/useLogJob';
 import type { SessionListItem } from '../../lib/logging/logTypes';
 import { EmptyPanel } from '../common/EmptyPanel';
 import { BackupPanel } from './BackupPanel';
+import { MIN_TWO_COLUMN_WIDTH, SIDE_COLUMN_WIDTH } from './logLayout';
 import { SessionRow } from './SessionRow';
-
-const MIN_TWO_COLUMN_WIDTH = 760;
+import { SessionRowPlaceholders } from './SessionRowPlaceholders';
 
 interface LogContentProps {
   sessions: readonly SessionListItem[];
@@ -25,6 +25,7 @@ export function LogContent({ sessions, job }: LogContentProps): ReactElement {
   const backupPanel = <BackupPanel sessions={sessions} job={job} actions={backupActions} />;
   const inlinePanel = hasSideColumn ? null : backupPanel;
   const isEmpty = sessions.length === 0;
+  const isRestoring = job.state.status === 'running' && job.state.kind === 'restore';
 
   // While the panel reports on a job it comes first and is in view, also on a short screen.
   const listRef = useRef<FlatList<SessionListItem>>(null);
@@ -43,7 +44,7 @@ export function LogContent({ sessions, job }: LogContentProps): ReactElement {
         renderItem={({ item }) => <SessionRow session={item} />}
         ListHeaderComponent={isPanelFirst ? inlinePanel : null}
         ListFooterComponent={isPanelFirst ? null : inlinePanel}
-        ListEmptyComponent={EmptyLog}
+        ListEmptyComponent={isRestoring ? SessionRowPlaceholders : EmptyLog}
         style={styles.list}
         contentContainerStyle={styles.content}
       />
@@ -71,6 +72,6 @@ const styles = StyleSheet.create({
   // Each column's right padding holds its scroll indicator, and the last one lies in the gutter.
   columns: { flex: 1, flexDirection: 'row', marginRight: -spacing.md },
   list: { flex: 1 },
-  sideColumn: { flexGrow: 0, width: '45%' },
+  sideColumn: { flexGrow: 0, width: SIDE_COLUMN_WIDTH },
   content: { flexGrow: 1, gap: spacing.md, paddingRight: spacing.md, paddingBottom: spacing.lg },
 });

@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useLogJob } from '../../hooks/useLogJob';
 import { useLogQuery } from '../../hooks/useLogQuery';
-import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { EraseAllButton } from './EraseAllButton';
 import { LogContent } from './LogContent';
 import { LogErrorPanel } from './LogErrorPanel';
-
-const PLACEHOLDER_HEIGHTS = [136, 96, 96];
+import { LogPlaceholder } from './LogPlaceholder';
 
 export function LogScreen(): ReactElement {
   const { listSessions } = useAppRuntime().controllers.logging;
@@ -25,12 +23,7 @@ export function LogScreen(): ReactElement {
       isScrollable={!isLoaded}
       headerAction={isLoaded && <EraseAllButton sessions={query.data} job={job} />}
     >
-      {query.status === 'loading' && (
-        <LoadingPlaceholder
-          accessibilityLabel="Loading the log"
-          blockHeights={PLACEHOLDER_HEIGHTS}
-        />
-      )}
+      {query.status === 'loading' && <LogPlaceholder />}
       {query.status === 'failed' && <LogErrorPanel onRetry={retryQuery} />}
       {isLoaded && <LogContent sessions={query.data} job={job} />}
     </ScreenContainer>

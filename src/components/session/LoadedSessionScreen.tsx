@@ -6,6 +6,7 @@ import { useLogJob } from '../../hooks/useLogJob';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useSessionTitle } from '../../hooks/useSessionTitle';
 import type { SessionDetail } from '../../lib/logging/logTypes';
+import { Card } from '../common/Card';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { JobStatus } from '../log/JobStatus';
 import { EraseSessionButton } from './EraseSessionButton';
@@ -20,6 +21,7 @@ export function LoadedSessionScreen({ detail }: LoadedSessionScreenProps): React
   const title = useSessionTitle(detail.session);
   const job = useLogJob();
   const [size, measureArea] = useMeasuredSize();
+  const jobStatus = <JobStatus job={job} />;
   return (
     <ScreenContainer
       title={title}
@@ -33,7 +35,11 @@ export function LoadedSessionScreen({ detail }: LoadedSessionScreenProps): React
       }
     >
       <View testID="session-area" onLayout={measureArea} style={styles.content}>
-        <JobStatus job={job} />
+        {job.state.status === 'running' ? (
+          <Card style={styles.jobCard}>{jobStatus}</Card>
+        ) : (
+          jobStatus
+        )}
         {size && <SessionReview detail={detail} size={size} />}
       </View>
     </ScreenContainer>
@@ -43,5 +49,6 @@ export function LoadedSessionScreen({ detail }: LoadedSessionScreenProps): React
 const styles = StyleSheet.create({
   // Aligns the last icon, not its touch target, with the gutter.
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  jobCard: { paddingVertical: spacing.md },
   content: { flex: 1, gap: spacing.md },
 });

@@ -4,12 +4,10 @@ import { useCallback, type ReactElement } from 'react';
 import { useAppRuntime } from '../../hooks/useAppRuntime';
 import { useLogQuery } from '../../hooks/useLogQuery';
 import { EmptyPanel } from '../common/EmptyPanel';
-import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { LogErrorPanel } from '../log/LogErrorPanel';
 import { LoadedSessionScreen } from './LoadedSessionScreen';
-
-const PLACEHOLDER_HEIGHTS = [76, 250, 230, 140];
+import { SessionPlaceholder } from './SessionPlaceholder';
 
 export function SessionScreen(): ReactElement {
   // useLocalSearchParams decodes a second time, which would corrupt a restored id that holds "%".
@@ -23,12 +21,7 @@ export function SessionScreen(): ReactElement {
   }
   return (
     <ScreenContainer title="Session" isWide>
-      {query.status === 'loading' && (
-        <LoadingPlaceholder
-          accessibilityLabel="Loading the session"
-          blockHeights={PLACEHOLDER_HEIGHTS}
-        />
-      )}
+      {query.status === 'loading' && <SessionPlaceholder />}
       {query.status === 'failed' && <LogErrorPanel onRetry={retryQuery} />}
       {query.status === 'loaded' && (
         <EmptyPanel

@@ -7,13 +7,12 @@ import { useSettings } from '../../hooks/useSettings';
 import { isPermissionMissing, isSignalStatus } from '../../lib/position/positionStatus';
 import { Card } from '../common/Card';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
+import { PlaceholderCard } from '../common/PlaceholderCard';
 import { AccessPanel } from './AccessPanel';
 import { CompassPanel } from './CompassPanel';
 import { PositionCard } from './PositionCard';
 import { TripCard } from './TripCard';
 import type { TripLayout } from './tripLayout';
-
-const PLACEHOLDER_HEIGHTS = [300, 260];
 
 interface TripContentProps {
   layout: TripLayout;
@@ -25,20 +24,25 @@ export function TripContent({ layout }: TripContentProps): ReactElement {
   const hasTrip = useAppStore('trip', ({ state }) => state !== 'idle');
   const isMagneticSelected = useSettings(({ compassSource }) => compassSource === 'magnetic');
   const hasMagnetometer = useAppStore('position', (state) => state.hasMagnetometer);
+  const containerStyle = [styles.container, layout.isTwoColumn && styles.row];
+  const cellStyle = layout.isTwoColumn && styles.cell;
+
   if (status === 'starting') {
     return (
-      <LoadingPlaceholder
-        accessibilityLabel="Checking location"
-        blockHeights={PLACEHOLDER_HEIGHTS}
-      />
+      <LoadingPlaceholder accessibilityLabel="Checking location" style={containerStyle}>
+        <PlaceholderCard
+          shapes={['title', 'drawing', 'stats', 'button']}
+          style={[styles.stretched, cellStyle]}
+        />
+        <PlaceholderCard shapes={['dial', 'stats']} style={[styles.stretched, cellStyle]} />
+      </LoadingPlaceholder>
     );
   }
 
   const hasAccess = isSignalStatus(status);
   const hasTripCard = hasAccess || (hasTrip && !isPermissionMissing(status));
-  const cellStyle = layout.isTwoColumn && styles.cell;
   return (
-    <View style={[styles.container, layout.isTwoColumn && styles.row]}>
+    <View style={containerStyle}>
       {!hasAccess && (
         <View style={[styles.stretched, cellStyle]}>
           <AccessPanel restriction={status} />
