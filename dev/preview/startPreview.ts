@@ -11,6 +11,7 @@ import { createMountCalibration } from '../simulator/createMountCalibration';
 import { computeTrailPose } from '../simulator/scenarios';
 import { startSimulator, type Simulator } from '../simulator/startSimulator';
 import { applyPhoneState } from './applyPhoneState';
+import { createSuspendableServices, type SuspendOperation } from './createSuspendableServices';
 import { injectServiceFaults } from './injectServiceFaults';
 import { loadHostServices } from './loadHostServices';
 import { PHONE_STORE, type PhoneState } from './phoneState';
@@ -29,6 +30,7 @@ export interface Preview {
   phone: StoreApi<PhoneState>;
   view: StoreApi<PreviewViewState>;
   relaunchApp: () => void;
+  suspendOperation: SuspendOperation;
 }
 
 /** Creates the services of the preview: the host's own, with simulated sensors on a trail drive. */
@@ -66,13 +68,13 @@ export async function startPreview(): Promise<Preview> {
     phone,
     view,
     relaunchApp: () => view.setState(({ launchIndex }) => ({ launchIndex: launchIndex + 1 })),
-    services: {
+    ...createSuspendableServices({
       ...injectServiceFaults(host, (name) => phone.getState().faults.includes(name)),
       ...sensors,
       lifecycle,
       location: { ...sensors.location, requestPermission, openServicesSettings: showPanel },
       system: { ...host.system, openAppSettings: showPanel },
-    },
+    }),
   };
 }
 

@@ -6,6 +6,7 @@ import {
   setFaults,
   setPhoneState,
   setSettings,
+  suspendOperation,
   waitForText,
   type ScreenStates,
 } from './stateBuilders';
@@ -72,6 +73,12 @@ export const GAUGE_STATES: ScreenStates = {
   'gauge-uncalibrated-long-name': combineSteps(
     setSettings({ calibration: null, customName: 'Grand Canyon Mud Machine' }),
     pressControl('Start recording'),
+  ),
+  'gauge-loading': combineSteps(
+    suspendOperation('sensorDetection'),
+    suspendOperation('locationPermission'),
+    relaunchApp,
+    waitForText('Dust Devil'),
   ),
   'gauge-stalled': combineSteps(
     pressControl('Start recording'),

@@ -1,3 +1,5 @@
+import { createBackupObject } from '../../../dev/sampleSessions/createBackupObject';
+import { createTrailRun } from '../../../dev/sampleSessions/trailRun';
 import {
   combineSteps,
   openScreen,
@@ -5,6 +7,8 @@ import {
   pressControl,
   relaunchApp,
   setFaults,
+  suspendOperation,
+  waitForProgress,
   waitForText,
   type ScreenStates,
 } from './stateBuilders';
@@ -16,6 +20,12 @@ const SETTINGS_ONLY_BACKUP = JSON.stringify({
   settings: { sensitivity: 2 },
 });
 
+const TRAIL_BACKUP = JSON.stringify(
+  createBackupObject([createTrailRun({ id: 'trail', startedAtMs: 0, durationSec: 2000 })]),
+);
+
+/** Stops a job on the sample sessions, or on TRAIL_BACKUP, about half way. */
+const suspendJob = suspendOperation('databaseStatement', 14);
 const openLog = pressControl('Log', 'tab');
 const openFilledLog = combineSteps(
   (app) => app.addSampleSessions(),
@@ -31,8 +41,19 @@ function openSession(sessionId: string) {
   );
 }
 
+const openExportSheet = combineSteps(
+  openSession('sample-trail'),
+  pressControl('Export'),
+  waitForText('Export CSV'),
+);
+
 export const LOG_STATES: ScreenStates = {
   log: openFilledLog,
+  'log-loading': combineSteps(
+    suspendOperation('databaseStatement'),
+    openLog,
+    waitForProgress('Loading the log'),
+  ),
   'log-empty': combineSteps(openLog, waitForText('No logs yet')),
   'log-recording': combineSteps(pressControl('Start recording'), openFilledLog),
   'log-unreadable': combineSteps(
@@ -42,11 +63,31 @@ export const LOG_STATES: ScreenStates = {
     waitForText('Try again'),
   ),
   'log-erase-sheet': combineSteps(openFilledLog, pressControl('Erase all'), waitForText('Cancel')),
+  'log-erase-busy': combineSteps(
+    openFilledLog,
+    pressControl('Erase all'),
+    suspendOperation('databaseStatement'),
+    pressControl('Erase 4 sessions'),
+    waitForProgress('Erasing…'),
+  ),
+  'log-backup-busy': combineSteps(
+    openFilledLog,
+    suspendJob,
+    pressControl('Backup'),
+    waitForProgress('Backing up…'),
+  ),
   'log-backup-failed': combineSteps(
     openFilledLog,
     setFaults('storageFull'),
     pressControl('Backup'),
     waitForText(/space/),
+  ),
+  'log-restore-busy': combineSteps(
+    openLog,
+    waitForText('No logs yet'),
+    suspendJob,
+    pickTextFile('Restore', 'backup.json', TRAIL_BACKUP),
+    waitForText('Cancel'),
   ),
   'log-restore-refused': combineSteps(
     openLog,
@@ -59,13 +100,31 @@ export const LOG_STATES: ScreenStates = {
     waitForText('Keep mine'),
   ),
   session: openSession('sample-trail'),
+  'session-loading': combineSteps(
+    suspendOperation('databaseStatement'),
+    openScreen('/session/sample-trail'),
+    waitForProgress('Loading the session'),
+  ),
   'session-no-position': openSession('sample-no-position'),
   'session-one-sample': openSession('sample-one-sample'),
   'session-no-samples': openSession('sample-empty'),
-  'session-export-sheet': combineSteps(
+  'session-export-sheet': openExportSheet,
+  'session-export-busy': combineSteps(
+    openExportSheet,
+    suspendJob,
+    pressControl('Export CSV'),
+    waitForProgress('Exporting…'),
+  ),
+  'session-export-failed': combineSteps(
+    openExportSheet,
+    setFaults('storageFull'),
+    pressControl('Export CSV'),
+    waitForText('Could not export'),
+  ),
+  'session-erase-sheet': combineSteps(
     openSession('sample-trail'),
-    pressControl('Export'),
-    waitForText('Export CSV'),
+    pressControl('Erase session'),
+    waitForText('Erase this session?'),
   ),
   'session-recording': combineSteps(
     pressControl('Start recording'),

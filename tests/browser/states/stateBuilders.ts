@@ -1,8 +1,12 @@
+import type { OperationName } from '../../../dev/preview/createSuspendableServices';
 import type { AppDriver } from '../support/appDriver';
 
 type Step = (app: AppDriver) => Promise<unknown>;
 
-/** Each entry brings a freshly opened app into the state that its key names. */
+/**
+ * Each entry brings a freshly opened app into the state that its key names. The rotation test
+ * selects states by the last word of the key.
+ */
 export type ScreenStates = Record<string, Step>;
 
 export function combineSteps(...steps: Step[]): Step {
@@ -22,6 +26,22 @@ export function pressControl(name: string | RegExp, role?: string): Step {
 export function waitForText(text: string | RegExp): Step {
   return (app) =>
     app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+}
+
+export function waitForProgress(name: string): Step {
+  return (app) =>
+    app
+      .getControl(name, 'progressbar')
+      .evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+}
+
+export function suspendOperation(name: OperationName, allowedCallCount = 0): Step {
+  return (app) =>
+    app.page.evaluate((args) => sidehill.suspendOperation(...args), [name, allowedCallCount]);
+}
+
+export function allowConsoleError(pattern: RegExp): Step {
+  return async (app) => app.expectedErrorPatterns.push(pattern);
 }
 
 export function tiltVehicle(rollDeg: number, pitchDeg: number): Step {
@@ -53,3 +73,7 @@ export function pickTextFile(controlName: string, name: string, text: string): S
 }
 
 export const relaunchApp: Step = (app) => app.relaunchApp();
+
+export function openSettingsRow(label: string): Step {
+  return combineSteps(pressControl('Settings', 'tab'), pressControl(label));
+}

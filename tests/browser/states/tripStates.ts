@@ -7,6 +7,8 @@ import {
   setFaults,
   setPhoneState,
   setSettings,
+  suspendOperation,
+  waitForProgress,
   waitForText,
   type ScreenStates,
 } from './stateBuilders';
@@ -28,6 +30,12 @@ function openTripWithPermission(locationPermission: string, expectedTitle: strin
 }
 
 export const TRIP_STATES: ScreenStates = {
+  'trip-loading': combineSteps(
+    suspendOperation('locationPermission'),
+    relaunchApp,
+    openTrip,
+    waitForProgress('Checking location'),
+  ),
   'trip-idle': combineSteps(openTrip, waitForText('Start trip')),
   'trip-running': startTrip,
   'trip-reset-sheet': combineSteps(
@@ -36,6 +44,11 @@ export const TRIP_STATES: ScreenStates = {
     waitForText('Reset this trip?'),
   ),
   'trip-not-asked': openTripWithPermission('notAsked', 'Track your trip'),
+  'trip-permission-busy': combineSteps(
+    openTripWithPermission('notAsked', 'Track your trip'),
+    suspendOperation('locationPermission'),
+    pressControl('Use my location'),
+  ),
   'trip-denied': openTripWithPermission('denied', 'can’t use your location'),
   'trip-approximate': openTripWithPermission('approximate', 'Precise location is off'),
   'trip-services-off': combineSteps(
@@ -64,6 +77,20 @@ export const TRIP_STATES: ScreenStates = {
     waitForText('Tilt alarm'),
   ),
   leveling: combineSteps(tiltVehicle(2.6, -1.9), openLeveling, waitForText('Front left')),
+  'leveling-loading': combineSteps(
+    suspendOperation('sensorDetection'),
+    relaunchApp,
+    openLeveling,
+    waitForProgress('Reading the tilt'),
+  ),
+  'leveling-typing': combineSteps(openLeveling, (app) =>
+    app.getControl('Wheelbase', 'textbox').fill('29'),
+  ),
+  'leveling-stalled': combineSteps(
+    openLeveling,
+    setFaults('motionStalled'),
+    waitForText('If it doesn’t come back'),
+  ),
   'leveling-level': combineSteps(openLeveling, waitForText('Front left')),
   'leveling-too-steep': combineSteps(tiltVehicle(16, 12), openLeveling, waitForText('Too steep')),
   'leveling-uncalibrated': combineSteps(

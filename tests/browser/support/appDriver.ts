@@ -12,6 +12,8 @@ export function createAppDriver(page: Page) {
 
   return {
     page,
+    /** A console error that matches one of these does not fail the test. */
+    expectedErrorPatterns: [] as RegExp[],
     getControl,
     pressControl,
     getText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last(),

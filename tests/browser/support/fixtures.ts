@@ -6,10 +6,12 @@ import { createAppDriver, type AppDriver } from './appDriver';
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, runTest) => {
     const previewUrl = process.env.PREVIEW_URL;
+    const app = createAppDriver(page);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(`Uncaught: ${error.message}`));
     page.on('console', (message) => {
-      if (message.type() === 'error') errors.push(`Console: ${message.text()}`);
+      const isExpected = app.expectedErrorPatterns.some((pattern) => pattern.test(message.text()));
+      if (message.type() === 'error' && !isExpected) errors.push(`Console: ${message.text()}`);
     });
     await page.route(
       (url) => url.origin !== new URL(previewUrl).origin,
@@ -27,7 +29,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     });
     await page.goto(previewUrl);
     await expect(page.getByTestId('roll-max')).toHaveText('0.0°');
-    await runTest(createAppDriver(page));
+    await runTest(app);
 
     expect(errors).toEqual([]);
   },
