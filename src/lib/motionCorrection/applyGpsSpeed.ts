@@ -1,4 +1,5 @@
 import { addCommonError } from './estimate';
+import { allowLargeGyroscopeBias, hasLargeEarlyBias } from './gyroscopeBias';
 import { UNKNOWN_SPEED_SIGMAS } from './initialUncertainty';
 import { applyMeasurements, isOutlier } from './kalmanUpdate';
 import { createGpsSpeedMeasurement } from './speedMeasurements';
@@ -26,6 +27,7 @@ export function applyGpsSpeed(filter: TiltFilter, speedMps: number): void {
   }
 
   filter.speedOutlierCount = 0;
+  if (!filter.hasLargeGyroscopeBias && hasLargeEarlyBias(estimate)) allowLargeGyroscopeBias(filter);
   if (measurement.isDirectionKnown) {
     const { timestampSec } = accelerometer.newestSample;
     filter.confirmedSpeed = { forwardMps: measurement.value, timestampSec };

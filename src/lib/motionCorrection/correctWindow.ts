@@ -1,16 +1,11 @@
-import { interpolateNumber } from '../../utils/math';
+import { applyForwardMeasurements } from './applyForwardMeasurements';
 import { createAxleMeasurements } from './axleMeasurements';
 import { predictCovariance } from './kalmanPredict';
-import { applyMeasurements, type Measurement } from './kalmanUpdate';
+import { applyMeasurements } from './kalmanUpdate';
 import { linearizeWindow } from './linearizeWindow';
 import { createProcessNoise } from './processNoise';
-import { closeSensorWindow, computeWindowMean, type SensorWindows } from './sensorWindow';
-import { createBoundedSpeedMeasurement, MIN_MOVING_SPEED_MPS } from './speedMeasurements';
-import { createStandstillMeasurements, isWindowStill, MIN_STANDSTILL_SEC } from './standstill';
-import { hasRecentSpeed, type TiltFilter } from './tiltFilter';
-
-/** Drivers hold a pace for about this long. */
-const CRUISE_TIME_CONSTANT_SEC = 35;
+import { closeSensorWindow } from './sensorWindow';
+import type { TiltFilter } from './tiltFilter';
 
 /**
  * Closes the sensor windows and runs the matrix steps for them. Each `yield` waits for the next
@@ -39,30 +34,4 @@ function applyAxleMeasurements(filter: TiltFilter, durationSec: number): void {
   );
   const changeSec = isAccepted ? -durationSec : durationSec;
   filter.axleDisagreementSec = Math.max(0, filter.axleDisagreementSec + changeSec);
-}
-
-function applyForwardMeasurements(filter: TiltFilter, windows: SensorWindows): void {
-  const { estimate } = filter;
-  const { durationSec } = windows.accelerometer;
-  // Decided first: the window in which a movement starts must not be measured as a standstill.
-  filter.stillSec = isWindowStill(estimate.state, windows) ? filter.stillSec + durationSec : 0;
-  filter.cruiseSpeedMps = computeCruiseSpeedMps(filter, durationSec);
-  applyMeasurements(estimate, createForwardMeasurements(filter, windows));
-}
-
-function computeCruiseSpeedMps(filter: TiltFilter, durationSec: number): number {
-  const { forwardMps } = filter.estimate.state;
-  if (hasRecentSpeed(filter)) return forwardMps;
-  const weight = durationSec / CRUISE_TIME_CONSTANT_SEC;
-  return interpolateNumber(filter.cruiseSpeedMps, forwardMps, weight);
-}
-
-/** Returns what holds the pitch while GPS does not show the vehicle moving. */
-function createForwardMeasurements(filter: TiltFilter, windows: SensorWindows): Measurement[] {
-  const hasGps = hasRecentSpeed(filter);
-  if (hasGps && Math.abs(filter.confirmedSpeed.forwardMps) >= MIN_MOVING_SPEED_MPS) return [];
-  if (filter.stillSec >= MIN_STANDSTILL_SEC) {
-    return createStandstillMeasurements(computeWindowMean(windows.accelerometer));
-  }
-  return hasGps ? [] : [createBoundedSpeedMeasurement(filter.cruiseSpeedMps)];
 }

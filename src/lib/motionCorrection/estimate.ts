@@ -10,13 +10,17 @@ export interface Estimate {
 }
 
 export function createEstimate(state: FilterState, sigmas: StateValues): Estimate {
-  const variances = toStateVector(sigmas).map((sigma) => sigma ** 2);
-  return { state: { ...state }, covariance: Matrix.diag(variances) };
+  return { state: { ...state }, covariance: createDiagonalCovariance(sigmas) };
 }
 
 export function getSigma({ covariance }: Estimate, name: StateName): number {
   const index = STATE_NAMES.indexOf(name);
   return Math.sqrt(covariance.get(index, index));
+}
+
+/** Adds a separate unknown error to each field of `sigmas`. */
+export function addIndependentErrors({ covariance }: Estimate, sigmas: StateValues): void {
+  covariance.add(createDiagonalCovariance(sigmas));
 }
 
 /** Adds one unknown error, which moves each field of `sigmas` by its value, all together. */
@@ -33,6 +37,10 @@ export function addOuterProduct(matrix: Matrix, vector: readonly number[], facto
       matrix.set(row, column, sum).set(column, row, sum);
     }
   });
+}
+
+function createDiagonalCovariance(sigmas: StateValues): Matrix {
+  return Matrix.diag(toStateVector(sigmas).map((sigma) => sigma ** 2));
 }
 
 function toStateVector(values: StateValues): number[] {

@@ -7,8 +7,8 @@ export const UNKNOWN_SPEED_SIGMAS: StateValues = { forwardMps: 30, laggedSpeedMp
 
 /** In a bend, the fused attitude that the filter starts from is about 9° off. */
 const INITIAL_TILT_SIGMA_RAD = 0.15;
-/** The operating system removes the gyroscope's bias to about 0.1°/s. */
-const INITIAL_GYROSCOPE_BIAS_SIGMA_RAD_PER_SEC = 0.0015;
+/** Most phones remove the gyroscope's bias to about 0.1°/s. gyroscopeBias.ts handles the others. */
+export const INITIAL_GYROSCOPE_BIAS_SIGMA_RAD_PER_SEC = 0.0015;
 
 export const INITIAL_SIGMAS: StateValues = {
   upX: INITIAL_TILT_SIGMA_RAD,

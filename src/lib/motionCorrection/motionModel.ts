@@ -19,7 +19,7 @@ import {
 } from './filterState';
 
 /** Less acceleration than this may be vibration or a small tilt error. */
-const MIN_MANEUVER_MPS2 = 0.25;
+export const MIN_MANEUVER_MPS2 = 0.25;
 
 /** Up and velocity keep their direction in the world, so the phone sees them turn against it. */
 export function integrateRotation(

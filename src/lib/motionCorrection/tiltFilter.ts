@@ -3,6 +3,7 @@ import { NOMINAL_STATE } from './filterState';
 import { INITIAL_SIGMAS, UNKNOWN_SPEED_SIGMAS } from './initialUncertainty';
 import type { NewestSamples } from './sampleTiming';
 import { createSensorWindow, type SensorWindow } from './sensorWindow';
+import type { Standstill } from './standstill';
 
 /** Fixes come once or twice a second, so this is an outage and not one late fix. */
 const SPEED_TIMEOUT_SEC = 3;
@@ -25,8 +26,10 @@ export interface TiltFilter {
   speedOutlierCount: number;
   /** Counts up while the phone moves as no vehicle can, and down to 0 otherwise. */
   axleDisagreementSec: number;
-  /** How long the phone has neither turned nor accelerated. */
-  stillSec: number;
+  /** Null while the phone turns or accelerates. */
+  standstill: Standstill | null;
+  /** Whether the gyroscope has shown more bias than the filter first assumed. */
+  hasLargeGyroscopeBias: boolean;
 }
 
 export function createTiltFilter(samples: NewestSamples, mountYawDeg: number): TiltFilter {
@@ -43,7 +46,8 @@ export function createTiltFilter(samples: NewestSamples, mountYawDeg: number): T
     cruiseSpeedMps: 0,
     speedOutlierCount: 0,
     axleDisagreementSec: 0,
-    stillSec: 0,
+    standstill: null,
+    hasLargeGyroscopeBias: false,
   };
 }
 
