@@ -3,7 +3,7 @@ import { allowLargeGyroscopeBias, hasLargeEarlyBias } from './gyroscopeBias';
 import { UNKNOWN_SPEED_SIGMAS } from './initialUncertainty';
 import { applyMeasurements, isOutlier } from './kalmanUpdate';
 import { createGpsSpeedMeasurement } from './speedMeasurements';
-import { hasRecentSpeed, type TiltFilter } from './tiltFilter';
+import { hasRecentSpeed, hasWarmedUp, SPEED_TIMEOUT_SEC, type TiltFilter } from './tiltFilter';
 
 /** No vehicle stops from above this speed without the accelerometer showing it. */
 const MAX_UNDETECTED_STOP_MPS = 2;
@@ -13,23 +13,30 @@ export function applyGpsSpeed(filter: TiltFilter, speedMps: number): void {
   if (filter.axleDisagreementSec > 0) return;
 
   const { accelerometer, estimate } = filter;
+  const { timestampSec } = accelerometer.newestSample;
   const measurement = createGpsSpeedMeasurement(estimate, speedMps);
-  // Android reports an unknown speed as 0.
-  const wasMoving = Math.abs(filter.confirmedSpeed.forwardMps) > MAX_UNDETECTED_STOP_MPS;
-  if (speedMps === 0 && wasMoving && isOutlier(estimate, measurement)) return;
-
-  // After an outage the estimated speed is unreliable, so its error must not be attributed to tilt.
-  const endsOutage = !hasRecentSpeed(filter) && filter.speedOutlierCount === 0;
-  if (endsOutage) addCommonError(estimate, UNKNOWN_SPEED_SIGMAS);
-  if (!applyMeasurements(estimate, [measurement])) {
-    filter.speedOutlierCount += 1;
-    return;
+  if (isOutlier(estimate, measurement)) {
+    // Android reports an unknown speed as 0.
+    const wasMoving = Math.abs(filter.confirmedSpeed.forwardMps) > MAX_UNDETECTED_STOP_MPS;
+    if (speedMps === 0 && wasMoving) return;
+    // The first fix after an outage is trusted over the estimate.
+    const endsOutage = timestampSec - filter.speedUpdateTimestampSec > SPEED_TIMEOUT_SEC;
+    if (!endsOutage || filter.speedOutlierCount > 0) {
+      filter.speedOutlierCount += 1;
+      return;
+    }
   }
 
-  filter.speedOutlierCount = 0;
+  // An unconfirmed speed estimate is unreliable, so its error must not be attributed to tilt. A new
+  // filter still has its initial uncertainty, which relates the speed to the roll in a bend.
+  if (hasWarmedUp(filter) && !hasRecentSpeed(filter))
+    addCommonError(estimate, UNKNOWN_SPEED_SIGMAS);
+  applyMeasurements(estimate, [measurement]);
   if (!filter.hasLargeGyroscopeBias && hasLargeEarlyBias(estimate)) allowLargeGyroscopeBias(filter);
+
+  filter.speedOutlierCount = 0;
+  filter.speedUpdateTimestampSec = timestampSec;
   if (measurement.isDirectionKnown) {
-    const { timestampSec } = accelerometer.newestSample;
     filter.confirmedSpeed = { forwardMps: measurement.value, timestampSec };
   }
 }

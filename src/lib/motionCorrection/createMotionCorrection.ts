@@ -2,18 +2,17 @@ import type { VectorSample } from '../../services/MotionSource';
 import type { Vector3 } from '../../services/types';
 import { wrapSignedDeg } from '../../utils/math';
 import { applyGpsSpeed } from './applyGpsSpeed';
-import { applyAccelerometerSample, applyGyroscopeSample } from './applySamples';
-import { hasDiverged } from './divergence';
 import { applyMountYaw, getUpVector } from './filterState';
+import { advanceFilters, createFilterSupervisor } from './filterSupervisor';
 import { integrateRotation } from './motionModel';
 import { advanceMountYawLearning, blendMountYawDeg, type MountYaw } from './mountYawLearning';
 import { areSensorsCurrent, hasGap, isUsableSample, type NewestSamples } from './sampleTiming';
-import { createTiltFilter, hasWarmedUp, type TiltFilter } from './tiltFilter';
+import type { InertialSensor } from './sensorWindow';
+import { chooseStartingPoint, type SpeedSample } from './startingPoint';
+import { createTiltFilter, isFilterReady, type TiltFilter } from './tiltFilter';
 
 /** The lag of the default smoothing. A longer prediction would overshoot on every bump. */
 const MAX_LEAD_SEC = 0.05;
-
-const APPLY_SAMPLE = { accelerometer: applyAccelerometerSample, gyroscope: applyGyroscopeSample };
 
 interface MotionCorrectionOptions {
   /** The calibration's mount yaw. Learning starts from it. */
@@ -41,23 +40,23 @@ export interface MotionCorrection {
   getLearnedMountYawDeg: () => number | null;
 }
 
-/** Runs the tilt filter until it diverges, and then restarts it from the fused attitude. */
+/** Runs the tilt filter on the sensor streams, restarts it when needed, and learns the mount yaw. */
 export function createMotionCorrection(options: MotionCorrectionOptions): MotionCorrection {
   const samples: Partial<NewestSamples> = {};
-  let filter: TiltFilter | null = null;
+  const supervisor = createFilterSupervisor();
+  let newestSpeed: SpeedSample | null = null;
   let mountYaw: MountYaw = {
     assumedDeg: options.mountYawDeg,
     status: options.shouldLearnMountYaw ? 'learning' : 'fixed',
   };
 
-  function addInertialSample(sensor: keyof typeof APPLY_SAMPLE, sample: VectorSample): void {
+  function addInertialSample(sensor: InertialSensor, sample: VectorSample): void {
     if (!isUsableSample(sample, samples[sensor])) return;
     samples[sensor] = sample;
-    if (filter && hasGap(filter[sensor].newestSample, sample)) filter = null;
-    if (filter) APPLY_SAMPLE[sensor](filter, sample);
-    if (filter && hasDiverged(filter, mountYaw.assumedDeg)) filter = null;
-    if (!filter && areSensorsCurrent(samples)) {
-      filter = createTiltFilter(samples, mountYaw.assumedDeg);
+    advanceFilters(supervisor, sensor, sample, mountYaw.assumedDeg);
+    if (!supervisor.active && areSensorsCurrent(samples)) {
+      const start = chooseStartingPoint(samples, newestSpeed, supervisor.previous);
+      supervisor.active = createTiltFilter(samples, start, mountYaw.assumedDeg);
     }
   }
 
@@ -68,12 +67,17 @@ export function createMotionCorrection(options: MotionCorrectionOptions): Motion
       if (isUsableSample(sample, samples.fusedUp)) samples.fusedUp = sample;
     },
     addSpeed(speedMps) {
+      const filter = supervisor.active;
       if (!filter || !areSensorsCurrent(samples) || !Number.isFinite(speedMps)) return;
+      newestSpeed = { speedMps, timestampSec: samples.accelerometer.timestampSec };
       applyGpsSpeed(filter, speedMps);
+      // While there is a standby filter, the phone may be out of its mount.
+      if (supervisor.standby) return;
       mountYaw = advanceMountYawLearning(mountYaw, filter.estimate, speedMps);
     },
     getUp(smoothingLagSec) {
-      if (filter && hasWarmedUp(filter) && areSensorsCurrent(samples)) {
+      const filter = supervisor.active;
+      if (filter && isFilterReady(filter) && areSensorsCurrent(samples)) {
         return predictUp(filter, Math.min(smoothingLagSec, MAX_LEAD_SEC), mountYaw.assumedDeg);
       }
       return samples.fusedUp ? applyMountYaw(samples.fusedUp.vector, mountYaw.assumedDeg) : null;

@@ -13,15 +13,16 @@ import {
 } from '../../../tests/support/phoneMotion';
 import { clampNumber } from '../../utils/math';
 import { addVectors } from '../../utils/vectors';
+import { createMotionCorrection } from './createMotionCorrection';
 
 const LIFT_START_SEC = 15;
 const RETURN_END_SEC = 22;
 
 /** Takes 1 s to bring the phone half a metre toward the driver and turn it, and 1 s to return it. */
-function addHandMovement(vehicleMotion: Motion): Motion {
+function addHandMovement(vehicleMotion: Motion, returnEndSec = RETURN_END_SEC): Motion {
   const getLiftFraction = (timeSec: number) =>
     computeRamp(timeSec, LIFT_START_SEC, LIFT_START_SEC + 1) -
-    computeRamp(timeSec, RETURN_END_SEC - 1, RETURN_END_SEC);
+    computeRamp(timeSec, returnEndSec - 1, returnEndSec);
   return (timeSec) => {
     const { bodyToWorld, velocityMps } = vehicleMotion(timeSec);
     const liftFraction = getLiftFraction(timeSec);
@@ -74,6 +75,30 @@ describe.each([
 });
 
 describe('a phone lifted out on a winding road', () => {
+  it.each([19, 22, 25, 28, 31])('recovers in 3 s when put back at %d s', (returnEndSec) => {
+    const samples = recordMotion(addHandMovement(driveWindingRoad, returnEndSec), 45);
+    const correction = createMotionCorrection({ mountYawDeg: 0, shouldLearnMountYaw: false });
+    expect(measurePeakErrorDeg(samples, returnEndSec + 3, correction)).toBeLessThan(1.5);
+  });
+
+  it('recovers in 3 s while the mount yaw is being learned', () => {
+    const samples = recordMotion(addHandMovement(driveWindingRoad), 35);
+    expect(measurePeakErrorDeg(samples, RETURN_END_SEC + 3)).toBeLessThan(1.5);
+  });
+
+  it('recovers in 3 s without GPS', () => {
+    const samples = replaceSpeeds(recordMotion(addHandMovement(driveWindingRoad), 35), null);
+    expect(measurePeakErrorDeg(samples, RETURN_END_SEC + 3)).toBeLessThan(1.5);
+  });
+
+  it.each([60, 63, 66])(
+    'recovers to 3° in 3 s after a long hold that ends at %d s',
+    (returnEndSec) => {
+      const samples = recordMotion(addHandMovement(driveWindingRoad, returnEndSec), 80);
+      expect(measurePeakErrorDeg(samples, returnEndSec + 3)).toBeLessThan(3);
+    },
+  );
+
   it('learns the angle of the mount and not that of the hand', () => {
     const correction = createLearningCorrection();
     feedSamples(correction, recordMotion(addHandMovement(driveWindingRoad), 90));

@@ -4,6 +4,8 @@ import type { StateValues } from './filterState';
 
 /** Before a GPS fix, the vehicle could be at any road speed. */
 export const UNKNOWN_SPEED_SIGMAS: StateValues = { forwardMps: 30, laggedSpeedMps: 30 };
+/** The speed can have changed by about this much since a fix of the last few seconds. */
+export const RECENT_SPEED_SIGMAS: StateValues = { forwardMps: 2, laggedSpeedMps: 2 };
 
 /** In a bend, the fused attitude that the filter starts from is about 9° off. */
 const INITIAL_TILT_SIGMA_RAD = 0.15;

@@ -1,6 +1,7 @@
-import { toDegrees, toRadians } from '../../utils/math';
+import { toDegrees } from '../../utils/math';
 import type { Estimate } from './estimate';
-import { getVelocityMps, type StateName, type StateValues } from './filterState';
+import type { StateName, StateValues } from './filterState';
+import { isHandTurn } from './handTurn';
 import { isEstimatingMountYaw } from './mountYawLearning';
 import { computeWindowMean, type SensorWindow, type SensorWindows } from './sensorWindow';
 
@@ -33,8 +34,6 @@ const DRIFT_SIGMAS: StateValues = {
   speedLatencySec: 0.003,
 };
 
-/** A vehicle seldom turns faster than this, and a hand that moves the phone usually does. */
-const MAX_VEHICLE_RATE_RAD_PER_SEC = toRadians(45);
 /** The slow start and end of a hand movement turn the phone about as far as its fast middle. */
 const HAND_TURN_FACTOR = 2;
 
@@ -43,19 +42,15 @@ export function createProcessNoise(
   estimate: Estimate,
   { accelerometer, gyroscope }: SensorWindows,
 ): (name: StateName) => number {
-  // A phone that has turned in the cab still knows its tilt, but not which way it is travelling.
-  const handTurnRad = computeHandTurnRad(gyroscope);
-  const handTurnMps = handTurnRad * Math.hypot(...getVelocityMps(estimate.state));
-  const velocityVariance = accelerometer.integralVariance + handTurnMps ** 2;
   const windowVariances: StateValues = {
     upX: gyroscope.integralVariance,
     upY: gyroscope.integralVariance,
     upZ: gyroscope.integralVariance,
-    forwardMps: velocityVariance,
-    leftwardMps: velocityVariance,
-    upwardMps: velocityVariance,
-    laggedSpeedMps: handTurnMps ** 2,
-    mountYawDeg: toDegrees(handTurnRad) ** 2,
+    forwardMps: accelerometer.integralVariance,
+    leftwardMps: accelerometer.integralVariance,
+    upwardMps: accelerometer.integralVariance,
+    // A hand can leave the phone at another angle in its mount.
+    mountYawDeg: computeHandTurnDeg(gyroscope) ** 2,
   };
   return (name) => {
     if (name === 'mountYawDeg' && !isEstimatingMountYaw(estimate)) return 0;
@@ -65,7 +60,7 @@ export function createProcessNoise(
 }
 
 /** Returns how far a hand may have turned the phone in the window. */
-function computeHandTurnRad(gyroscope: SensorWindow): number {
-  const rate = Math.hypot(...computeWindowMean(gyroscope));
-  return rate > MAX_VEHICLE_RATE_RAD_PER_SEC ? HAND_TURN_FACTOR * rate * gyroscope.durationSec : 0;
+function computeHandTurnDeg(gyroscope: SensorWindow): number {
+  if (!isHandTurn(computeWindowMean(gyroscope))) return 0;
+  return HAND_TURN_FACTOR * toDegrees(Math.hypot(...gyroscope.integral));
 }

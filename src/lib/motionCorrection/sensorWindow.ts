@@ -18,7 +18,9 @@ export interface SensorWindow {
   integralVariance: number;
 }
 
-export type SensorWindows = Record<'accelerometer' | 'gyroscope', SensorWindow>;
+export type InertialSensor = 'accelerometer' | 'gyroscope';
+
+export type SensorWindows = Record<InertialSensor, SensorWindow>;
 
 export function createSensorWindow(newestSample: VectorSample): SensorWindow {
   return {
