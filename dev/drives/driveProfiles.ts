@@ -48,7 +48,7 @@ export const WASHBOARD_TRACK: DriveProfile = {
   gpsOutage: { startSec: 130, endSec: 170 },
 };
 
-const BOULDER_CRAWL: DriveProfile = {
+export const BOULDER_CRAWL: DriveProfile = {
   name: 'boulder_crawl',
   durationSec: 240,
   speedMps: { mean: 0.6, amplitude: 2, periodSec: 22 },

@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../services/types';
-import { STANDARD_GRAVITY_MPS2 } from '../../utils/math';
+import { STANDARD_GRAVITY_MPS2, toRadians } from '../../utils/math';
 import { applyMountYaw, type FilterState } from './filterState';
 import type { Measurement } from './kalmanUpdate';
 
@@ -19,17 +19,22 @@ const PIVOT_SIGMA_M = 0.3;
  * Their weights take the phone's velocity and subtract what lever arm, slip and slope explain.
  */
 export function createAxleMeasurements(
-  { forwardMps, mountYawDeg }: FilterState,
+  state: FilterState,
   angularVelocity: Vector3,
   specificForce: Vector3,
 ): Measurement[] {
+  const { forwardMps, leverArmForwardM, leverArmLeftwardM, leverArmUpwardM, mountYawDeg } = state;
   const [rollRate, pitchRate, yawRate] = applyMountYaw(angularVelocity, mountYawDeg);
   const rightwardLoadG = applyMountYaw(specificForce, mountYawDeg)[1] / STANDARD_GRAVITY_MPS2;
   const directionSigmaMps = TRAVEL_DIRECTION_SIGMA_RAD * forwardMps;
   const pivotSigmaMps = PIVOT_SIGMA_M * Math.hypot(...angularVelocity);
+  // An error of the mount yaw mixes roll rate and pitch rate, and so changes the lever arm's share.
+  // Only that error counts, so each `value` includes the same term for the estimated angle.
+  const sidewaysMpsPerDeg = toRadians(-pitchRate * leverArmUpwardM);
+  const verticalMpsPerDeg = toRadians(rollRate * leverArmForwardM + pitchRate * leverArmLeftwardM);
 
   const sidewaysSpeed: Measurement = {
-    value: 0,
+    value: sidewaysMpsPerDeg * mountYawDeg,
     sigma: Math.hypot(
       SWAY_SIGMA_MPS,
       directionSigmaMps,
@@ -41,12 +46,19 @@ export function createAxleMeasurements(
       leverArmForwardM: -yawRate,
       leverArmUpwardM: rollRate,
       slipPerG: rightwardLoadG * Math.abs(forwardMps),
+      mountYawDeg: sidewaysMpsPerDeg,
     },
   };
   const verticalSpeed: Measurement = {
-    value: 0,
+    value: verticalMpsPerDeg * mountYawDeg,
     sigma: Math.hypot(BOUNCE_SIGMA_MPS, directionSigmaMps, pivotSigmaMps),
-    weights: { upwardMps: 1, leverArmForwardM: pitchRate, travelSlope: -forwardMps },
+    weights: {
+      upwardMps: 1,
+      leverArmForwardM: pitchRate,
+      leverArmLeftwardM: -rollRate,
+      travelSlope: -forwardMps,
+      mountYawDeg: verticalMpsPerDeg,
+    },
   };
   return [sidewaysSpeed, verticalSpeed];
 }

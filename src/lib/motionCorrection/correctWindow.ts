@@ -22,8 +22,9 @@ export function* correctWindow(filter: TiltFilter): Generator<void, void> {
   if (!hasWarmedUp(filter)) {
     applyMeasurements(estimate, [createCorneringMeasurement(estimate.state, windows)]);
   }
+  const endState = { ...estimate.state };
   yield;
-  const gradients = linearizeWindow(estimate.state, windows);
+  const gradients = linearizeWindow(endState, windows);
   yield;
   predictCovariance(estimate, gradients, createProcessNoise(estimate, windows));
   yield;

@@ -2,9 +2,9 @@ import type { VectorSample } from '../../services/MotionSource';
 import type { Vector3 } from '../../services/types';
 import { wrapSignedDeg } from '../../utils/math';
 import { applyGpsSpeed } from './applyGpsSpeed';
-import { applyMountYaw, getUpVector } from './filterState';
+import { applyMountYaw } from './filterState';
 import { advanceFilters, createFilterSupervisor } from './filterSupervisor';
-import { integrateRotation } from './motionModel';
+import { extrapolateUp } from './motionModel';
 import { advanceMountYawLearning, blendMountYawDeg, type MountYaw } from './mountYawLearning';
 import { areSensorsCurrent, hasGap, isUsableSample, type NewestSamples } from './sampleTiming';
 import type { InertialSensor } from './sensorWindow';
@@ -89,7 +89,6 @@ export function createMotionCorrection(options: MotionCorrectionOptions): Motion
 
 function predictUp(filter: TiltFilter, leadSec: number, assumedYawDeg: number): Vector3 {
   const { estimate, gyroscope } = filter;
-  const state = { ...estimate.state };
-  integrateRotation(state, gyroscope.newestSample.vector, leadSec);
-  return applyMountYaw(getUpVector(state), blendMountYawDeg(estimate, assumedYawDeg));
+  const up = extrapolateUp(estimate.state, gyroscope.newestSample.vector, leadSec);
+  return applyMountYaw(up, blendMountYawDeg(estimate, assumedYawDeg));
 }

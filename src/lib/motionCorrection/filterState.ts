@@ -25,8 +25,9 @@ export interface FilterState {
   travelSlope: number;
   /** Sideways speed per unit of forward speed and g of sideways load. Soft ground raises it. */
   slipPerG: number;
-  /** How far the phone is ahead of and above the rear axle, about which the vehicle turns. */
+  /** The phone's offset from the middle of the rear axle, about which the vehicle turns. */
   leverArmForwardM: number;
+  leverArmLeftwardM: number;
   leverArmUpwardM: number;
   /** How long GPS takes to report a change of speed. */
   speedLatencySec: number;
@@ -54,6 +55,7 @@ export const NOMINAL_STATE: Readonly<FilterState> = {
   travelSlope: 0,
   slipPerG: 0,
   leverArmForwardM: 0,
+  leverArmLeftwardM: 0,
   leverArmUpwardM: 0,
   speedLatencySec: 0.5,
 };

@@ -30,8 +30,9 @@ export const INITIAL_SIGMAS: StateValues = {
   travelSlope: 0.02,
   // From about 0.05 on asphalt to 0.3 on sand.
   slipPerG: 0.2,
-  // From a phone over the axle to the dashboard of a long pickup.
+  // From a phone over the axle to a corner of the dashboard of a long pickup.
   leverArmForwardM: 1.5,
+  leverArmLeftwardM: 0.5,
   leverArmUpwardM: 1,
   // Receivers report speed with between no lag and a second of it.
   speedLatencySec: 0.4,

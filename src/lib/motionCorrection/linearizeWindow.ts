@@ -1,10 +1,11 @@
 import type { Matrix } from 'ml-matrix';
 
 import type { Vector3 } from '../../services/types';
-import type { FilterState } from './filterState';
+import { setUpVector, type FilterState } from './filterState';
 import { computeGradients } from './kalmanPredict';
 import {
   computeRestForce,
+  extrapolateUp,
   integrateAcceleration,
   integrateRotation,
   isManeuvering,
@@ -13,14 +14,18 @@ import { computeWindowMean, type SensorWindow, type SensorWindows } from './sens
 
 /** Returns the gradients of the motion model over the time that the windows cover. */
 export function linearizeWindow(
-  state: FilterState,
+  endState: FilterState,
   { accelerometer, gyroscope }: SensorWindows,
 ): Matrix {
   const angularVelocity = computeWindowMean(gyroscope);
+  // The mean force belongs to the middle of the window. With the up vector of any other moment,
+  // rocking would leave some gravity in it, which would count as evidence of the mount yaw.
+  const state = { ...endState };
+  setUpVector(state, extrapolateUp(endState, angularVelocity, -gyroscope.durationSec / 2));
   const specificForce = computeManeuverForce(state, accelerometer);
   return computeGradients(state, (trialState) => {
-    integrateRotation(trialState, angularVelocity, gyroscope.durationSec);
     integrateAcceleration(trialState, specificForce, accelerometer.durationSec);
+    integrateRotation(trialState, angularVelocity, gyroscope.durationSec);
   });
 }
 

@@ -35,6 +35,17 @@ export function integrateRotation(
   setVelocityMps(state, rotateAboutAxis(getVelocityMps(state), vehicleAxis, angleDeg));
 }
 
+/** Returns the up vector `durationSec` later, or earlier if it is negative. `state` is unchanged. */
+export function extrapolateUp(
+  state: FilterState,
+  angularVelocity: Vector3,
+  durationSec: number,
+): Vector3 {
+  const rotatedState = { ...state };
+  integrateRotation(rotatedState, angularVelocity, durationSec);
+  return getUpVector(rotatedState);
+}
+
 /** An error of the up vector leaves some gravity in the acceleration, and so builds up velocity. */
 export function integrateAcceleration(
   state: FilterState,

@@ -21,9 +21,9 @@ describe('advanceMountYawLearning', () => {
     expect(isEstimatingMountYaw(estimate)).toBe(false);
   });
 
-  it('starts estimating once the vehicle moves', () => {
+  it('starts estimating once the vehicle crawls', () => {
     const estimate = createYawEstimate(0, 0);
-    advanceMountYawLearning(LEARNING, estimate, DRIVING_SPEED_MPS);
+    advanceMountYawLearning(LEARNING, estimate, 0.7);
     expect(isEstimatingMountYaw(estimate)).toBe(true);
   });
 

@@ -1,5 +1,5 @@
+import { clampNumber } from '../../utils/math';
 import { addCommonError, getSigma, type Estimate } from './estimate';
-import { MIN_MOVING_SPEED_MPS } from './speedMeasurements';
 
 /** Drivers turn a phone by up to about this much to face them. */
 const UNKNOWN_SIGMA_DEG = 30;
@@ -9,10 +9,14 @@ const CONVERGED_SIGMA_DEG = 1.3;
 const MAX_CONFIRMING_CHANGE_DEG = 3;
 /** A pass that has moved the angle a long way can end this far off, so another pass follows. */
 const UNCONFIRMED_SIGMA_DEG = 5;
-/** At this distance from the estimate, the assumed angle is as likely wrong as right. */
-const EVEN_ODDS_SIGMA_COUNT = 2.5;
-/** A linearised filter understates a wide uncertainty: at this sigma, the true one is twice it. */
-const UNDERSTATED_SIGMA_DEG = 4;
+/** Side slip on sand can pull an estimate by this many of its sigmas, up to the maximum below. */
+const SLIP_ERROR_SIGMA_COUNT = 2.5;
+const MAX_SLIP_ERROR_DEG = 6;
+/** Between these distances from the assumed angle, readings change over to the estimate. */
+const BLEND_START_SIGMA_COUNT = 1;
+const BLEND_END_SIGMA_COUNT = 1.6;
+/** A slow crawl. The speed that a parked receiver reports is usually lower. */
+const MIN_LEARNING_SPEED_MPS = 0.5;
 
 export interface MountYaw {
   /** The calibration's angle, or the result of the last pass of learning. */
@@ -34,7 +38,7 @@ export function advanceMountYawLearning(
   estimate: Estimate,
   speedMps: number,
 ): MountYaw {
-  if (mountYaw.status !== 'learning' || speedMps < MIN_MOVING_SPEED_MPS) return mountYaw;
+  if (mountYaw.status !== 'learning' || speedMps < MIN_LEARNING_SPEED_MPS) return mountYaw;
   if (!isEstimatingMountYaw(estimate)) addCommonError(estimate, { mountYawDeg: UNKNOWN_SIGMA_DEG });
   if (getSigma(estimate, 'mountYawDeg') >= CONVERGED_SIGMA_DEG) return mountYaw;
 
@@ -54,7 +58,9 @@ export function blendMountYawDeg(estimate: Estimate, assumedDeg: number): number
   if (!isEstimatingMountYaw(estimate)) return assumedDeg;
   const changeDeg = estimate.state.mountYawDeg - assumedDeg;
   const sigmaDeg = getSigma(estimate, 'mountYawDeg');
-  const sigmaCount = changeDeg / (sigmaDeg * (1 + sigmaDeg / UNDERSTATED_SIGMA_DEG));
-  const assumedAngleOdds = Math.exp((EVEN_ODDS_SIGMA_COUNT ** 2 - sigmaCount ** 2) / 2);
-  return assumedDeg + changeDeg / (1 + assumedAngleOdds);
+  const slipErrorDeg = Math.min(SLIP_ERROR_SIGMA_COUNT * sigmaDeg, MAX_SLIP_ERROR_DEG);
+  const sigmaCount = Math.abs(changeDeg) / Math.hypot(sigmaDeg, slipErrorDeg);
+  const fraction =
+    (sigmaCount - BLEND_START_SIGMA_COUNT) / (BLEND_END_SIGMA_COUNT - BLEND_START_SIGMA_COUNT);
+  return assumedDeg + changeDeg * clampNumber(fraction, 0, 1);
 }

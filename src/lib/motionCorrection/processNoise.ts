@@ -30,6 +30,7 @@ const DRIFT_SIGMAS: StateValues = {
   travelSlope: 0.0002,
   slipPerG: 0.003,
   leverArmForwardM: 0.005,
+  leverArmLeftwardM: 0.005,
   leverArmUpwardM: 0.005,
   speedLatencySec: 0.003,
 };
