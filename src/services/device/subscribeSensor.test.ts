@@ -60,3 +60,23 @@ it('leaves no timer after unsubscribing', () => {
   subscribeSensor(createSensorMock(), 18, jest.fn())();
   expect(jest.getTimerCount()).toBe(0);
 });
+
+describe('a subscription that an earlier listener ends during an event', () => {
+  function unsubscribeDuringEvent() {
+    const sensor = startThrottledSensor();
+    const removedListener = jest.fn();
+    const remainingListener = jest.fn();
+    subscribeSensor(sensor, 18, remainingListener);
+    remainingListener.mockImplementationOnce(subscribeSensor(sensor, 18, removedListener));
+    jest.advanceTimersByTime(2000);
+    return { remainingListener, removedListener };
+  }
+
+  it('does not receive that event', () => {
+    expect(unsubscribeDuringEvent().removedListener).not.toHaveBeenCalled();
+  });
+
+  it('leaves the other subscription at 50 events a second', () => {
+    expect(unsubscribeDuringEvent().remainingListener).toHaveBeenCalledTimes(100);
+  });
+});

@@ -17,9 +17,24 @@ export function subscribeSensor<Measurement>(
   listener: (measurement: Measurement) => void,
 ): Unsubscribe {
   sensor.setUpdateInterval(intervalMs);
-  if (Platform.OS === 'android') return addAndroidListener(sensor, intervalMs, listener);
-  const subscription = sensor.addListener(listener);
-  return () => subscription.remove();
+  return Platform.OS === 'android'
+    ? addAndroidListener(sensor, intervalMs, listener)
+    : addSensorListener(sensor, listener);
+}
+
+/** Expo's emitter still calls a listener that is removed during an event. This skips that call. */
+function addSensorListener<Measurement>(
+  sensor: DeviceSensor<Measurement>,
+  listener: (measurement: Measurement) => void,
+): Unsubscribe {
+  let isSubscribed = true;
+  const subscription = sensor.addListener((measurement) => {
+    if (isSubscribed) listener(measurement);
+  });
+  return () => {
+    isSubscribed = false;
+    subscription.remove();
+  };
 }
 
 /**
@@ -42,14 +57,14 @@ function addAndroidListener<Measurement>(
 
   const timeoutMs = intervalMs + MAX_EVENT_DELAY_MS;
   const watchdog = createWatchdog(createDeviceClock(), timeoutMs, () => setThrottled(false));
-  const subscription = sensor.addListener((measurement) => {
+  const removeListener = addSensorListener(sensor, (measurement) => {
     setThrottled(true);
     watchdog.restartTimeout();
     listener(measurement);
   });
   watchdog.restartTimeout();
   return () => {
-    subscription.remove();
+    removeListener();
     watchdog.cancelTimeout();
     // The interval is shared with the sensor's other listeners.
     setThrottled(true);
