@@ -15,12 +15,12 @@ export function createErrorReporter(
   { system }: Pick<AppServices, 'system'>,
   stores: Pick<AppStores, 'notices'>,
 ): (error: unknown) => void {
-  let lastErrorText: string | null = null;
+  const loggedErrorTexts = new Set<string>();
 
   // An exception can recur on every reading. It must neither flood the log nor cover newer notices.
   return (error) => {
-    if (String(error) !== lastErrorText) system.logError(error);
-    lastErrorText = String(error);
+    if (!loggedErrorTexts.has(String(error))) system.logError(error);
+    loggedErrorTexts.add(String(error));
     const isNoticeShown = stores.notices.getState().notices.includes(UNEXPECTED_ERROR_NOTICE);
     if (!isNoticeShown) showNotice(stores.notices, UNEXPECTED_ERROR_NOTICE);
   };

@@ -86,4 +86,11 @@ describe('an uncaught exception', () => {
     app.services.system.emitUncaughtError(ERROR);
     expect(app.services.system.logError).toHaveBeenLastCalledWith(ERROR);
   });
+
+  it('is logged once if it alternates with a different one', async () => {
+    const app = await startApp();
+    const otherError = new Error('Other failure.');
+    for (const error of [ERROR, otherError, ERROR]) app.services.system.emitUncaughtError(error);
+    expect(app.services.system.logError.mock.calls).toEqual([[ERROR], [otherError]]);
+  });
 });
