@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { computeTextMetrics } from '../../lib/gauge/textMetrics';
 import { GaugeText, type GaugeTextProps } from './GaugeText';
@@ -15,14 +15,18 @@ interface ReadoutProps extends Omit<GaugeTextProps, 'style'> {
 /** Text that changes many times a second. Its box is fixed, so a change lays out nothing else. */
 export function Readout({ widthEm, textAlign, ...textProps }: ReadoutProps): ReactElement {
   const { fontSize, lineHeight } = computeTextMetrics(textProps.fontSize);
-  const size = { width: widthEm * fontSize, height: lineHeight };
+  // Android rounds `fontSize` up to a whole pixel, which would ellipsize the longest text.
+  const textWidth = widthEm * (fontSize + 1 / PixelRatio.get());
   return (
-    <View style={size}>
-      <GaugeText {...textProps} style={[styles.text, size, { textAlign }]} />
+    <View style={{ width: widthEm * fontSize, height: lineHeight }}>
+      <GaugeText
+        {...textProps}
+        style={[styles.text, { width: textWidth, height: lineHeight, textAlign }]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { position: 'absolute', top: 0, left: 0 },
+  text: { position: 'absolute', top: 0, right: 0 },
 });
