@@ -31,7 +31,7 @@ Sidehill measures the angle. It can’t know where your vehicle tips, and a roll
 2. Slow down smoothly, and stop where it is safe.
 3. Look at the line on foot, or ask a spotter, before you go on.
 
-Change settings only while parked. If the vehicle ends up on its side, the alarm goes on until you tap **Mute**. Leave **Set level** alone until you are back on level ground.
+Change settings only while parked. If the vehicle ends up on its side, the alarm normally goes on until you tap **Mute**. With the screen on **Auto**, a quick, soft tip-over can be taken for a turned phone and read level. A fixed screen orientation prevents that. Leave **Set level** alone until you are back on level ground.
 `,
     },
     {

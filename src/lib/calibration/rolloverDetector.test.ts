@@ -132,6 +132,29 @@ describe('a vehicle on its side', () => {
   });
 });
 
+describe('a slow righting after a rollover that left no evidence', () => {
+  async function startRighted() {
+    const app = await startAtSpeed(0);
+    await tipVehicle(app);
+    await app.advanceTime(5000);
+    await holdRoll(app, 45, 3000);
+    app.services.screenRotation.setOrientation('portrait');
+    await holdRoll(app, 0, 3000);
+    return app;
+  }
+
+  it('asks for Set level', async () => {
+    expect((await startRighted()).getNoticeIds()[0]).toBe('screenTurned');
+  });
+
+  it('reads level once the vehicle has driven on', async () => {
+    const app = await startRighted();
+    app.simulator.setPose({ speedMps: 2 });
+    await app.advanceTime(10_000);
+    expect(app.getReading()).toEqual(matchAngles(0, 0));
+  });
+});
+
 describe('a deliberate turn is followed', () => {
   it.each([1, 5])('at %d m/s', async (speedMps) => {
     const app = await startAtSpeed(speedMps);
