@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, radii, sizes, typography } from '../../constants/theme';
 import { useSelectionFeedback } from '../../hooks/useSelectionFeedback';
@@ -54,7 +54,10 @@ export function NumberStepper({
   // No blur event follows when Android's back button hides the keyboard, or when the screen closes.
   const endTyping = useEffectEvent(commitTypedText);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => endTyping());
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      // iOS also sends this event during a rotation, when the number may be incomplete.
+      if (Platform.OS === 'android') endTyping();
+    });
     return () => {
       subscription.remove();
       endTyping();
