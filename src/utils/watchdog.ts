@@ -1,7 +1,7 @@
 import type { Clock } from '../services/Clock';
 import type { Unsubscribe } from '../services/types';
 
-export interface Watchdog {
+interface Watchdog {
   /** Starts the timeout, or moves a running one to `timeoutMs` from now. */
   restartTimeout: () => void;
   cancelTimeout: () => void;

@@ -22,7 +22,7 @@ const MAX_DRIVING_SPEED_LOSS_MPS = 1.5;
 const MIN_DRIVING_FIX_COUNT = 5;
 
 /** What has happened since the phone was last upright. */
-export interface RolloverEvidence {
+interface RolloverEvidence {
   /** Up in device axes at that time. Null if the phone has not been upright since launch. */
   uprightUp: Vector3 | null;
   /** The length of the current run of upright readings. */
