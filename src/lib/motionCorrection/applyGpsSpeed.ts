@@ -29,8 +29,9 @@ export function applyGpsSpeed(filter: TiltFilter, speedMps: number): void {
 
   // An unconfirmed speed estimate is unreliable, so its error must not be attributed to tilt. A new
   // filter still has its initial uncertainty, which relates the speed to the roll in a bend.
-  if (hasWarmedUp(filter) && !hasRecentSpeed(filter))
+  if (hasWarmedUp(filter) && !hasRecentSpeed(filter)) {
     addCommonError(estimate, UNKNOWN_SPEED_SIGMAS);
+  }
   applyMeasurements(estimate, [measurement]);
   if (!filter.hasLargeGyroscopeBias && hasLargeEarlyBias(estimate)) allowLargeGyroscopeBias(filter);
 

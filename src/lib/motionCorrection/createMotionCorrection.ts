@@ -6,7 +6,7 @@ import { applyMountYaw } from './filterState';
 import { advanceFilters, createFilterSupervisor } from './filterSupervisor';
 import { extrapolateUp } from './motionModel';
 import { advanceMountYawLearning, blendMountYawDeg, type MountYaw } from './mountYawLearning';
-import { areSensorsCurrent, hasGap, isUsableSample, type NewestSamples } from './sampleTiming';
+import { areSensorsCurrent, isUsableSample, type NewestSamples } from './sampleTiming';
 import type { InertialSensor } from './sensorWindow';
 import { chooseStartingPoint, type SpeedSample } from './startingPoint';
 import { createTiltFilter, isFilterReady, type TiltFilter } from './tiltFilter';
@@ -40,7 +40,7 @@ export interface MotionCorrection {
   getLearnedMountYawDeg: () => number | null;
 }
 
-/** Runs the tilt filter on the sensor streams, restarts it when needed, and learns the mount yaw. */
+/** Runs the tilt filter, restarts it when needed, and learns the mount yaw. */
 export function createMotionCorrection(options: MotionCorrectionOptions): MotionCorrection {
   const samples: Partial<NewestSamples> = {};
   const supervisor = createFilterSupervisor();

@@ -1,5 +1,5 @@
-// The filter first assumes a small gyroscope bias: without GPS, nothing else tells a bias from a slow
-// change of speed. These checks drop that assumption for a gyroscope that contradicts it.
+// The filter first assumes a small gyroscope bias: without GPS, nothing else tells a bias from a
+// slow change of speed. These checks drop that assumption for a gyroscope that contradicts it.
 import type { Vector3 } from '../../services/types';
 import { computeDotProduct, normalizeVector, subtractVectors } from '../../utils/vectors';
 import { addIndependentErrors, getSigma, type Estimate } from './estimate';

@@ -11,6 +11,8 @@ export const RECENT_SPEED_SIGMAS: StateValues = { forwardMps: 2, laggedSpeedMps:
 const INITIAL_TILT_SIGMA_RAD = 0.15;
 /** Most phones remove the gyroscope's bias to about 0.1°/s. gyroscopeBias.ts handles the others. */
 export const INITIAL_GYROSCOPE_BIAS_SIGMA_RAD_PER_SEC = 0.0015;
+/** About half the width of a cab. */
+export const LEVER_ARM_LEFTWARD_SIGMA_M = 0.7;
 
 export const INITIAL_SIGMAS: StateValues = {
   upX: INITIAL_TILT_SIGMA_RAD,
@@ -32,7 +34,7 @@ export const INITIAL_SIGMAS: StateValues = {
   slipPerG: 0.2,
   // From a phone over the axle to a corner of the dashboard of a long pickup.
   leverArmForwardM: 1.5,
-  leverArmLeftwardM: 0.5,
+  leverArmLeftwardM: LEVER_ARM_LEFTWARD_SIGMA_M,
   leverArmUpwardM: 1,
   // Receivers report speed with between no lag and a second of it.
   speedLatencySec: 0.4,

@@ -1,3 +1,4 @@
+// The `integrate` functions run on every sample, so they modify `state` instead of copying it.
 import type { Vector3 } from '../../services/types';
 import { interpolateNumber, STANDARD_GRAVITY_MPS2, toDegrees } from '../../utils/math';
 import {
@@ -35,7 +36,7 @@ export function integrateRotation(
   setVelocityMps(state, rotateAboutAxis(getVelocityMps(state), vehicleAxis, angleDeg));
 }
 
-/** Returns the up vector `durationSec` later, or earlier if it is negative. `state` is unchanged. */
+/** Returns the up vector `durationSec` later, or earlier if it is negative. */
 export function extrapolateUp(
   state: FilterState,
   angularVelocity: Vector3,

@@ -21,10 +21,25 @@ describe('advanceMountYawLearning', () => {
     expect(isEstimatingMountYaw(estimate)).toBe(false);
   });
 
+  it('keeps the angle constant while the direction of travel is unknown', () => {
+    const estimate = createEstimate({ ...NOMINAL_STATE, forwardMps: 0.5 }, { forwardMps: 1 });
+    advanceMountYawLearning(LEARNING, estimate, 1.5);
+    expect(isEstimatingMountYaw(estimate)).toBe(false);
+  });
+
   it('starts estimating once the vehicle crawls', () => {
     const estimate = createYawEstimate(0, 0);
     advanceMountYawLearning(LEARNING, estimate, 0.7);
     expect(isEstimatingMountYaw(estimate)).toBe(true);
+  });
+
+  it('takes a lever arm far to the left as a sign of a mount turned to the right', () => {
+    const estimate = createEstimate(
+      { ...NOMINAL_STATE, leverArmForwardM: 1.7, leverArmLeftwardM: 1 },
+      {},
+    );
+    advanceMountYawLearning(LEARNING, estimate, DRIVING_SPEED_MPS);
+    expect(estimate.state.mountYawDeg).toBeLessThan(-15);
   });
 
   it('changes nothing while the estimate is imprecise', () => {

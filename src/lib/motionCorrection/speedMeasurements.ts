@@ -13,6 +13,10 @@ const ZERO_SPEED_SIGMA_MPS = 0.7;
 const TYPICAL_REVERSE_SPEED_MPS = 3;
 /** 40 km/h, about the top speed of a reverse gear. */
 const MAX_REVERSE_SPEED_MPS = 11;
+/** Successive fixes repeat a wrong guess of the direction, so about four must count as one. */
+const REPEATED_DIRECTION_ERROR_FACTOR = 2;
+/** Any fix, even one of unknown direction, leaves the speed more certain than this. */
+const MAX_SIGMA_AFTER_FIX_MPS = 3;
 /**
  * Without GPS the speed is only known to stay bounded. Applied five times a second, this takes
  * about 20 s to act, so braking passes and a pitch error, whose speed grows without end, does not.
@@ -37,9 +41,12 @@ export function createGpsSpeedMeasurement(
     speedMps === 0 ? ZERO_SPEED_SIGMA_MPS : Math.hypot(GPS_SPEED_SIGMA_MPS, slopeSigmaMps);
   const direction = computeExpectedDirection(estimate, speedMps, sigmaMps);
   const directionSigmaMps = speedMps * Math.sqrt(1 - direction ** 2);
+  // The first fix counts in full, so that it bounds the speed and a later wrong one is rejected.
+  const isFirstFix = getSigma(estimate, 'laggedSpeedMps') > MAX_SIGMA_AFTER_FIX_MPS;
+  const directionErrorFactor = isFirstFix ? 1 : REPEATED_DIRECTION_ERROR_FACTOR;
   return {
     value: direction * speedMps,
-    sigma: Math.hypot(sigmaMps, directionSigmaMps),
+    sigma: Math.hypot(sigmaMps, directionErrorFactor * directionSigmaMps),
     weights: { laggedSpeedMps: 1 },
     isDirectionKnown: directionSigmaMps < MIN_MOVING_SPEED_MPS,
   };
