@@ -22,7 +22,7 @@ interface StripFieldProps<Name extends keyof StoreStates> {
   palette: CardPalette;
 }
 
-/** One field of the position strip. It re-renders only when its own text changes. */
+/** One field of the position strip. A new value renders only `ValueString`. */
 export function StripField<Name extends keyof StoreStates>({
   label,
   testID,
@@ -32,7 +32,7 @@ export function StripField<Name extends keyof StoreStates>({
   layout,
   palette,
 }: StripFieldProps<Name>): ReactElement {
-  const { value, unit } = useFocusedAppStore(storeName, formatState);
+  const unit = useFocusedAppStore(storeName, (state) => formatState(state).unit);
   return (
     <View
       accessible
@@ -47,7 +47,7 @@ export function StripField<Name extends keyof StoreStates>({
         color={palette.text}
         fontSize={layout.valueFontSize}
       >
-        {value}
+        <ValueString storeName={storeName} formatState={formatState} />
         {unit !== undefined && (
           // Not a GaugeText: on Android a nested line height would apply to the whole line.
           <AppText
@@ -60,4 +60,11 @@ export function StripField<Name extends keyof StoreStates>({
       </GaugeText>
     </View>
   );
+}
+
+function ValueString<Name extends keyof StoreStates>({
+  storeName,
+  formatState,
+}: Pick<StripFieldProps<Name>, 'storeName' | 'formatState'>): string {
+  return useFocusedAppStore(storeName, (state) => formatState(state).value);
 }
