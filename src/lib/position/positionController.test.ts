@@ -33,6 +33,7 @@ describe('startPositionController', () => {
     magnetometer.emit([0, -45, -21]);
 
     harness.positionController.dispose();
+    harness.tripController.dispose();
     const sources = [barometer, lifecycle, location.fixes, magnetometer];
     expect(sources.map((source) => source.getListenerCount())).toEqual([0, 0, 0, 0]);
     expect(clock.getTimerCount()).toBe(0);
