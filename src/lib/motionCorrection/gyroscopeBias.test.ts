@@ -1,3 +1,7 @@
+import { WASHBOARD_TRACK } from '../../../dev/drives/driveProfiles';
+import { scoreReadings } from '../../../dev/drives/scoreReadings';
+import { simulateDrive } from '../../../dev/drives/simulateDrive';
+import { replayDrive } from '../../../dev/replay/replayDrive';
 import {
   computeRamp,
   createBodyState,
@@ -65,4 +69,11 @@ describe('steady readings that are not a bias', () => {
     );
     expect(measurePeakErrorDeg(replaceSpeeds(samples, null), 5)).toBeLessThan(0.5);
   });
+});
+
+it('does not take the vibration of a rough track for a large bias', async () => {
+  // With this seed, vibration alone moves the estimated bias past 0.1°/s.
+  const drive = simulateDrive({ ...WASHBOARD_TRACK, durationSec: 45 }, 7701);
+  const { readings } = await replayDrive(drive.samples);
+  expect(scoreReadings(readings, drive).peakDeg).toBeLessThan(2);
 });

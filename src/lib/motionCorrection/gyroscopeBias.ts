@@ -16,8 +16,8 @@ const TILT_ERROR_SIGMA_RAD = 0.02;
 const VELOCITY_ERROR_SIGMA_MPS = 0.5;
 /** The noise of the gyroscope's mean over a 2 s standstill with the engine idling: 0.04°/s. */
 const MEAN_RATE_SIGMA_RAD_PER_SEC = 0.0007;
-/** An early estimate shows only part of the bias, so one above 0.11°/s indicates a large bias. */
-const MAX_EARLY_BIAS_RAD_PER_SEC = 0.002;
+/** An early estimate above 0.23°/s indicates a large bias. Vibration alone can cause half of that. */
+const MAX_EARLY_BIAS_RAD_PER_SEC = 0.004;
 /** The estimate counts as early until measurements have halved its uncertainty. */
 const MIN_EARLY_SIGMA_RAD_PER_SEC = INITIAL_GYROSCOPE_BIAS_SIGMA_RAD_PER_SEC / 2;
 
