@@ -20,14 +20,10 @@ export function isOutlier(estimate: Estimate, measurement: Measurement): boolean
   return Math.abs(innovation) > OUTLIER_SIGMA_COUNT * Math.sqrt(variance);
 }
 
-/** Applies all of `measurements`, or none if one is an outlier. Returns whether it applied them. */
-export function applyMeasurements(
-  estimate: Estimate,
-  measurements: readonly Measurement[],
-): boolean {
-  if (measurements.some((measurement) => isOutlier(estimate, measurement))) return false;
+/** Applies all of `measurements`, or none if one is an outlier. */
+export function applyMeasurements(estimate: Estimate, measurements: readonly Measurement[]): void {
+  if (measurements.some((measurement) => isOutlier(estimate, measurement))) return;
   for (const measurement of measurements) applyMeasurement(estimate, measurement);
-  return true;
 }
 
 /**
