@@ -5,6 +5,8 @@ import { matchAngles } from '../../../tests/support/tiltMatchers';
 import { STANDARD_GRAVITY_MPS2 } from '../../utils/math';
 
 const SIDE_ROLL_DEG = 88;
+/** The simulator turns the vehicle or the phone at 120°/s. */
+const QUARTER_TURN_MS = 740;
 
 async function startAtSpeed(speedMps, options = {}) {
   const app = await startTiltHarness({
@@ -19,7 +21,7 @@ async function startAtSpeed(speedMps, options = {}) {
 /** The vehicle falls onto its side in under 1 s and stops, and the system rotates the screen. */
 async function tipVehicle(app) {
   app.simulator.setPose({ speedMps: 0 });
-  await holdRoll(app, SIDE_ROLL_DEG, 740);
+  await holdRoll(app, SIDE_ROLL_DEG, QUARTER_TURN_MS);
   app.services.screenRotation.setOrientation('landscape');
 }
 
@@ -111,7 +113,7 @@ describe('a vehicle on its side', () => {
       rollDeg: SIDE_ROLL_DEG,
       speedMps: Math.max(0, 25 - 2.5 * timeSec),
     }));
-    await app.advanceTime(740);
+    await app.advanceTime(QUARTER_TURN_MS);
     emitShock(app, 3);
     await app.advanceTime(12_000);
     expect(app.getReading()).toEqual(matchAngles(0, SIDE_ROLL_DEG));
@@ -156,6 +158,12 @@ describe('a slow righting after a rollover that left no evidence', () => {
 });
 
 describe('a deliberate turn is followed', () => {
+  async function turnPhoneWithShock(app, sampleCount) {
+    app.simulator.setMount({ orientation: 'landscape' });
+    await app.advanceTime(QUARTER_TURN_MS);
+    emitShock(app, sampleCount);
+  }
+
   it.each([1, 5])('at %d m/s', async (speedMps) => {
     const app = await startAtSpeed(speedMps);
     app.simulator.setMount({ orientation: 'landscape' });
@@ -165,9 +173,7 @@ describe('a deliberate turn is followed', () => {
 
   it('despite an impact, once the vehicle has driven on', async () => {
     const app = await startAtSpeed(5);
-    app.simulator.setMount({ orientation: 'landscape' });
-    await app.advanceTime(740);
-    emitShock(app, 3);
+    await turnPhoneWithShock(app, 3);
     await app.advanceTime(8000);
     expect(app.getReading()).toEqual(matchAngles(0, 0));
   });
@@ -185,9 +191,7 @@ describe('a deliberate turn is followed', () => {
 
   it('although the cradle’s detent causes a brief shock', async () => {
     const app = await startAtSpeed(0);
-    app.simulator.setMount({ orientation: 'landscape' });
-    await app.advanceTime(740);
-    emitShock(app, 2);
+    await turnPhoneWithShock(app, 2);
     await app.advanceTime(2000);
     expect(app.getReading()).toEqual(matchAngles(0, 0));
   });
